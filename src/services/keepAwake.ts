@@ -1,0 +1,5 @@
+/** Prevents the display from sleeping. */
+export interface KeepAwake {
+  activate(): void;
+  deactivate(): void;
+}
