@@ -1,11 +1,13 @@
+const fs = require('node:fs');
+const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const envFilePath = path.join(__dirname, '.env');
+if (fs.existsSync(envFilePath)) {
+  process.loadEnvFile(envFilePath);
+}
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines API_URL, so cached modules are valid for one value only.
+  cacheVersion: `API_URL=${process.env.API_URL}`,
+});
