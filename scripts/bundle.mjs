@@ -40,7 +40,7 @@ function buildBundle(platform) {
     ],
     {
       stdio: 'inherit',
-      // These bundles are checked, never shipped, so a reserved domain will do.
+      // These bundles are never shipped, so API_URL is a reserved domain.
       env: {...process.env, API_URL: 'https://foyer.example'},
     },
   );
@@ -50,7 +50,15 @@ function buildBundle(platform) {
       'node_modules/hermes-compiler/hermesc',
       HERMESC_BY_HOST_PLATFORM[process.platform],
     ),
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
+    [
+      '-emit-binary',
+      '-O',
+      '-output-source-map',
+      '-w',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ],
     {stdio: 'inherit'},
   );
 
