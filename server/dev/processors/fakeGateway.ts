@@ -38,6 +38,10 @@ export class FakeGateway {
     readonly behavior: FakeBehavior,
   ) {}
 
+  listReaders(): FakeReader[] {
+    return [...this.readers.values()];
+  }
+
   addReader(label: string): FakeReader {
     const id = deriveReaderId(this.psp, this.merchantName, label);
     const reader = this.readers.get(id) ?? {
@@ -55,6 +59,7 @@ export class FakeGateway {
       readerId: null,
       state: 'created',
       isCancelled: false,
+      isVoided: false,
       card: DEFAULT_CARD,
       refunds: [],
       createdAt: new Date(),
@@ -129,22 +134,23 @@ export class FakeGateway {
       return 'amount_too_large';
     }
     const outcome = this.behavior.consumeSetting('refundOutcome');
-    const isPartial = amountCents < payment.amountCents;
-    if (outcome === 'not_settled' && this.psp === 'paypal' && isPartial) {
+    if (outcome === 'not_settled' && this.psp === 'paypal') {
       return 'not_settled';
     }
-    const refund: FakeRefund = {
-      pspRef: createFakeId(this.psp, 'refund'),
-      refundId,
-      paymentPspRef: payment.pspRef,
-      paymentId: payment.paymentId,
+    return this.#addRefund(payment, {
       amountCents,
-      currency: payment.currency,
+      refundId,
       ...REFUND_STATUSES[outcome],
-    };
-    payment.refunds.push(refund);
-    this.refunds.set(refund.pspRef, refund);
-    return refund;
+    });
+  }
+
+  voidPayment(payment: FakePayment): void {
+    payment.isVoided = true;
+    this.#addRefund(payment, {
+      amountCents: payment.amountCents,
+      refundId: null,
+      ...REFUND_STATUSES.succeed,
+    });
   }
 
   readRefund(pspRef: string): FakeRefund | undefined {
@@ -152,6 +158,25 @@ export class FakeGateway {
     if (refund?.status === 'pending' && refund.statusAfterRead) {
       refund.status = refund.statusAfterRead;
     }
+    return refund;
+  }
+
+  #addRefund(
+    payment: FakePayment,
+    fields: Pick<
+      FakeRefund,
+      'amountCents' | 'refundId' | 'status' | 'statusAfterRead'
+    >,
+  ): FakeRefund {
+    const refund: FakeRefund = {
+      pspRef: createFakeId(this.psp, 'refund'),
+      paymentPspRef: payment.pspRef,
+      paymentId: payment.paymentId,
+      currency: payment.currency,
+      ...fields,
+    };
+    payment.refunds.push(refund);
+    this.refunds.set(refund.pspRef, refund);
     return refund;
   }
 

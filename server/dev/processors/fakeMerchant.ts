@@ -27,7 +27,7 @@ export class FakeMerchant extends FakeBehavior {
   }
 
   get readers(): {id: string; label: string}[] {
-    return [...this.gateway.readers.values()].map(({id, label}) => ({
+    return this.gateway.listReaders().map(({id, label}) => ({
       id,
       label,
     }));
@@ -35,9 +35,11 @@ export class FakeMerchant extends FakeBehavior {
 
   /** Lists the payments that a reader is prompting for or authorizing. */
   listWaitingPayments(): FakePayment[] {
-    return [...this.gateway.readers.values()].flatMap(({latestPayment}) =>
-      latestPayment && isOnReader(latestPayment) ? [latestPayment] : [],
-    );
+    return this.gateway
+      .listReaders()
+      .flatMap(({latestPayment}) =>
+        latestPayment && isOnReader(latestPayment) ? [latestPayment] : [],
+      );
   }
 
   /** Charges the card. After a cancellation, this is a late success. */

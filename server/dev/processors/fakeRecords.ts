@@ -19,6 +19,8 @@ export interface FakePayment {
   state: 'created' | 'waiting' | 'authorizing' | 'approved' | 'declined';
   /** Approving a cancelled payment produces a late success. */
   isCancelled: boolean;
+  /** Refunded by a void before settlement, which only Braintree does. */
+  isVoided: boolean;
   card: FakeCard;
   refunds: FakeRefund[];
   createdAt: Date;

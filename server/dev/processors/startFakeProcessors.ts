@@ -14,6 +14,8 @@ import {FakeBehavior, type Fault} from './fakeBehavior.ts';
 import {getAuthorization} from './fakeIdentifiers.ts';
 import {FakeMerchant} from './fakeMerchant.ts';
 import type {FakeProtocol, FakeRequest, FakeResponse} from './fakeProtocol.ts';
+import {braintreeProtocol} from './paypal/braintreeProtocol.ts';
+import {squareProtocol} from './square/squareProtocol.ts';
 import {stripeProtocol} from './stripe/stripeProtocol.ts';
 
 export interface FakeProcessors {
@@ -36,6 +38,8 @@ export interface FakeProcessors {
 /** Keyed by the first path segment of the processor's API. */
 const PROTOCOLS: Record<string, FakeProtocol> = {
   v1: stripeProtocol,
+  v2: squareProtocol,
+  graphql: braintreeProtocol,
 };
 
 function sendResponse(response: ServerResponse, result: FakeResponse): void {

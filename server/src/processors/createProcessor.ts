@@ -1,6 +1,8 @@
 import type {ProcessorCredentials} from './credentials.ts';
 import type {PaymentProcessor} from './paymentProcessor.ts';
+import {PayPalProcessor} from './paypal/payPalProcessor.ts';
 import type {ProcessorEndpoints} from './processorEndpoints.ts';
+import {SquareProcessor} from './square/squareProcessor.ts';
 import {StripeProcessor} from './stripe/stripeProcessor.ts';
 
 export type {ProcessorEndpoints};
@@ -12,7 +14,9 @@ export function createProcessor(
   switch (credentials.psp) {
     case 'stripe':
       return new StripeProcessor(credentials, endpoints);
-    default:
-      throw new Error(`No adapter for psp ${credentials.psp}.`);
+    case 'square':
+      return new SquareProcessor(credentials, endpoints);
+    case 'paypal':
+      return new PayPalProcessor(credentials, endpoints);
   }
 }

@@ -124,7 +124,7 @@ function routeRequest(
   switch (`${method} ${path}`) {
     case 'GET /v1/terminal/readers':
       return respondWith(
-        renderList(url, [...gateway.readers.values()].map(renderReader)),
+        renderList(url, gateway.listReaders().map(renderReader)),
       );
     case 'POST /v1/terminal/readers':
       return parameters.get('registration_code') === INVALID_PAIRING_CODE

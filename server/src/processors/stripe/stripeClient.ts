@@ -4,15 +4,8 @@ import {
   DEFAULT_TIMEOUT_MS,
   type ProcessorEndpoints,
 } from '../processorEndpoints.ts';
-
-/** Stripe's definite refusal of a request: a decline or an invalid state or parameter. */
-export class StripeRejection {
-  constructor(
-    readonly code: string | undefined,
-    readonly message: string,
-    readonly isDecline: boolean,
-  ) {}
-}
+import {Rejection, requireAccepted} from '../rejection.ts';
+import {isAuthenticationStatus} from '../transport.ts';
 
 /** Another request with the same idempotency key is running or has run. */
 export class StripeConflictError extends ProcessorError {
@@ -47,7 +40,7 @@ export function createStripeClient(
 export async function sendRequest<Result>(
   request: Promise<Result>,
   {hasEffect}: {hasEffect: boolean},
-): Promise<Result | StripeRejection> {
+): Promise<Result | Rejection> {
   try {
     return await request;
   } catch (error) {
@@ -59,15 +52,14 @@ export async function sendRequest<Result>(
     }
     const isDecline = error instanceof Stripe.errors.StripeCardError;
     if (isDecline || error instanceof Stripe.errors.StripeInvalidRequestError) {
-      return new StripeRejection(error.code, error.message, isDecline);
+      return new Rejection(error.code ?? '', error.message, isDecline);
     }
     // error.message is omitted: for a 401 it quotes part of the secret key.
     throw new ProcessorError(
       `Stripe request failed: ${error.type}, HTTP status ${error.statusCode ?? 'none'}.`,
       {
         mayHaveTakenEffect: hasEffect,
-        isAuthenticationFailure:
-          error.statusCode === 401 || error.statusCode === 403,
+        isAuthenticationFailure: isAuthenticationStatus(error.statusCode),
       },
     );
   }
@@ -77,11 +69,5 @@ export async function sendRequest<Result>(
 export async function readResource<Result>(
   request: Promise<Result>,
 ): Promise<Result> {
-  const result = await sendRequest(request, {hasEffect: false});
-  if (result instanceof StripeRejection) {
-    throw new ProcessorError(`Stripe rejected a read: code ${result.code}.`, {
-      mayHaveTakenEffect: false,
-    });
-  }
-  return result;
+  return requireAccepted(await sendRequest(request, {hasEffect: false}));
 }

@@ -6,7 +6,7 @@ import type {
   Reader,
   RefundOutcome,
 } from '../paymentProcessor.ts';
-import type {StripeRejection} from './stripeClient.ts';
+import type {Rejection} from '../rejection.ts';
 
 const FAILURE_CODES: Record<string, PaymentFailureCode> = {
   card_declined: 'declined',
@@ -30,7 +30,7 @@ export function mapReader(reader: Stripe.Terminal.Reader): Reader {
 }
 
 export function mapRejection(
-  rejection: StripeRejection,
+  rejection: Rejection,
   {isReaderPayment}: {isReaderPayment: boolean},
 ): StripeFailure {
   if (rejection.isDecline) {
@@ -39,7 +39,7 @@ export function mapRejection(
   if (isReaderPayment && rejection.code === 'resource_missing') {
     return {code: 'reader_not_found', message: null};
   }
-  const code = FAILURE_CODES[rejection.code ?? ''];
+  const code = FAILURE_CODES[rejection.code];
   return code
     ? {code, message: null}
     : {code: 'processor_rejected', message: rejection.message};

@@ -16,13 +16,13 @@ import {
   type RefundRequest,
 } from '../paymentProcessor.ts';
 import type {ProcessorEndpoints} from '../processorEndpoints.ts';
+import {Rejection} from '../rejection.ts';
 import {createStripeCardForm} from './stripeCardForm.ts';
 import {
   createStripeClient,
   readResource,
   sendRequest,
   StripeConflictError,
-  StripeRejection,
 } from './stripeClient.ts';
 import {
   mapActionFailure,
@@ -71,7 +71,7 @@ export class StripeProcessor implements PaymentProcessor {
       }),
       {hasEffect: false},
     );
-    return reader instanceof StripeRejection
+    return reader instanceof Rejection
       ? {status: 'failed', failureMessage: reader.message}
       : {status: 'paired', reader: mapReader(reader)};
   }
@@ -139,8 +139,7 @@ export class StripeProcessor implements PaymentProcessor {
         {hasEffect: true},
       );
       const isAuthorizing =
-        result instanceof StripeRejection &&
-        result.code === 'terminal_reader_busy';
+        result instanceof Rejection && result.code === 'terminal_reader_busy';
       if (isAuthorizing) {
         return this.getPaymentStatus(payment);
       }
@@ -157,12 +156,12 @@ export class StripeProcessor implements PaymentProcessor {
       {hasEffect: false},
     );
     const refund =
-      earlierRefunds instanceof StripeRejection
+      earlierRefunds instanceof Rejection
         ? earlierRefunds
         : (earlierRefunds.find(
             ({metadata}) => metadata?.refund_id === request.refundId,
           ) ?? (await this.#createRefund(request)));
-    return refund instanceof StripeRejection
+    return refund instanceof Rejection
       ? {status: 'failed', pspRef: null, failureMessage: refund.message}
       : mapRefund(refund);
   }
@@ -191,14 +190,14 @@ export class StripeProcessor implements PaymentProcessor {
       ),
       {hasEffect: false},
     );
-    if (intent instanceof StripeRejection) {
+    if (intent instanceof Rejection) {
       return createFailedOutcome(null, 'processor_rejected', intent.message);
     }
 
     const pending: PaymentOutcome = {status: 'pending', pspRef: intent.id};
     try {
       const result = await sendRequest(collect(intent.id), {hasEffect: true});
-      if (!(result instanceof StripeRejection)) {
+      if (!(result instanceof Rejection)) {
         return result;
       }
       // After terminal_reader_timeout the reader may still have the command.
@@ -236,9 +235,7 @@ export class StripeProcessor implements PaymentProcessor {
       {hasEffect: true},
     );
     const intent =
-      result instanceof StripeRejection
-        ? await this.#getIntent(intentId)
-        : result;
+      result instanceof Rejection ? await this.#getIntent(intentId) : result;
     return mapIntent(intent, failure);
   }
 
@@ -251,7 +248,7 @@ export class StripeProcessor implements PaymentProcessor {
       this.#stripe.terminal.readers.retrieve(readerId),
       {hasEffect: false},
     );
-    if (reader instanceof StripeRejection || reader.deleted) {
+    if (reader instanceof Rejection || reader.deleted) {
       return null;
     }
     const intentId = reader.action?.process_payment_intent?.payment_intent;
