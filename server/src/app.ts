@@ -1,0 +1,70 @@
+import helmet from '@fastify/helmet';
+import Fastify, {type FastifyBaseLogger, type FastifyInstance} from 'fastify';
+import type {Context} from './context.ts';
+import {authRoutes} from './modules/auth/routes.ts';
+import {catalogRoutes} from './modules/catalog/routes.ts';
+import {checkInRoutes} from './modules/checkIns/routes.ts';
+import {emailRoutes} from './modules/emails/routes.ts';
+import {healthRoutes} from './modules/health/routes.ts';
+import {lookupRoutes} from './modules/lookup/routes.ts';
+import {orderRoutes} from './modules/orders/routes.ts';
+import {paymentRoutes} from './modules/payments/routes.ts';
+import {pricingRoutes} from './modules/pricing/routes.ts';
+import {readerRoutes} from './modules/readers/routes.ts';
+import {voucherRoutes} from './modules/vouchers/routes.ts';
+import {registerAuthorization} from './plugins/authorization.ts';
+import {registerErrorHandling, sendProblem} from './plugins/errorHandling.ts';
+import {registerOpenApi} from './plugins/openApi.ts';
+import {registerTimestamps} from './plugins/timestamps.ts';
+import {registerValidation} from './plugins/validation.ts';
+
+/** Fits the largest order: 1,000 tickets, each with a holder's name and e-mail. */
+const BODY_LIMIT_BYTES = 512 * 1024;
+
+const API_ROUTES = [
+  healthRoutes,
+  authRoutes,
+  catalogRoutes,
+  pricingRoutes,
+  orderRoutes,
+  emailRoutes,
+  readerRoutes,
+  paymentRoutes,
+  checkInRoutes,
+  lookupRoutes,
+  voucherRoutes,
+];
+
+export interface HttpOptions {
+  /** Addresses or CIDR ranges whose X-Forwarded-* headers are believed. */
+  trustedProxies?: string;
+}
+
+/** Assembles the application. The entry point may add hooks, then listens. */
+export async function buildApp(
+  context: Context,
+  {trustedProxies}: HttpOptions = {},
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: context.logger as FastifyBaseLogger,
+    bodyLimit: BODY_LIMIT_BYTES,
+    trustProxy: trustedProxies,
+    frameworkErrors: sendProblem,
+  });
+  registerErrorHandling(app);
+  registerValidation(app);
+  registerTimestamps(app);
+  await app.register(helmet);
+  await registerOpenApi(app);
+
+  await app.register(async api => {
+    registerAuthorization(api, context.pool);
+    api.addHook('onRequest', async (_request, reply) => {
+      reply.header('cache-control', 'no-store');
+    });
+    for (const routes of API_ROUTES) {
+      await api.register(routes, {context});
+    }
+  });
+  return app;
+}

@@ -1,0 +1,33 @@
+import {executeStatement, type Database} from '../db/query.ts';
+
+export interface JobPayloads {
+  expire_order: {orderId: string};
+  reconcile_payment: {paymentId: string};
+  send_sign_in_code: {email: string};
+  send_receipt: {orderId: string; email: string};
+  send_waiver: {ticketId: string; email: string};
+  send_voucher: {voucherId: string; email: string};
+  send_invitation: {orgId: string; email: string; invitedBy: string};
+}
+
+export interface JobOptions {
+  delaySeconds?: number;
+  /** The default of 25 spreads retries over about three days. */
+  maxAttempts?: number;
+}
+
+/** Pass the transaction that causes the job, so that both commit or neither does. */
+export async function enqueueJob<Name extends keyof JobPayloads>(
+  db: Database,
+  name: Name,
+  payload: JobPayloads[Name],
+  {delaySeconds = 0, maxAttempts = 25}: JobOptions = {},
+): Promise<void> {
+  await executeStatement(
+    db,
+    `SELECT FROM graphile_worker.add_job(
+       $1, $2::json, run_at => now() + make_interval(secs => $3), max_attempts => $4
+     )`,
+    [name, payload, delaySeconds, maxAttempts],
+  );
+}

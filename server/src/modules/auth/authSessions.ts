@@ -1,0 +1,33 @@
+import {createHash, randomBytes} from 'node:crypto';
+import {executeStatement, type Database} from '../../db/query.ts';
+
+/** Covers a multi-day event without a sign-in at the door. */
+const SESSION_LIFETIME_DAYS = 14;
+
+export function hashSessionToken(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}
+
+/** Returns the bearer token. Only its hash is stored. */
+export async function createAuthSession(
+  db: Database,
+  userId: string,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await executeStatement(
+    db,
+    `INSERT INTO auth_sessions (user_id, token_hash, expires_at)
+     VALUES ($1, $2, now() + make_interval(days => $3))`,
+    [userId, hashSessionToken(token), SESSION_LIFETIME_DAYS],
+  );
+  return token;
+}
+
+export async function deleteAuthSession(
+  db: Database,
+  authSessionId: string,
+): Promise<void> {
+  await executeStatement(db, 'DELETE FROM auth_sessions WHERE id = $1', [
+    authSessionId,
+  ]);
+}
