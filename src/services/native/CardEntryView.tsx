@@ -48,5 +48,6 @@ export function CardEntryView({
 }
 
 const styles = StyleSheet.create({
+  // eslint-disable-next-line react-native/no-color-literals -- overrides WebView's white default
   page: {backgroundColor: 'transparent'},
 });
