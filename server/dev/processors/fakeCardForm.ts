@@ -16,8 +16,8 @@ const FIELDS_HTML = `
     <span id="test-cards" class="label">Test cards</span>
     <div class="chips">
       <button type="button" class="chip" value="4242424242424242">Visa approves</button>
-      <button type="button" class="chip" value="5555555555554444">Mastercard approves</button>
       <button type="button" class="chip" value="4000000000000002">Visa declines</button>
+      <button type="button" class="chip" value="5555555555554444">Mastercard approves</button>
     </div>
   </div>
 </div>`;

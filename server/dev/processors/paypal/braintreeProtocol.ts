@@ -46,7 +46,7 @@ const ERRORS = {
   pairing_code: renderValidationError('96712', 'The pairing code is unknown.'),
   not_cancellable: renderValidationError('96716', 'Too late to cancel.'),
   unknown_token: renderValidationError('91565', 'Unknown payment method.'),
-  not_refundable: renderValidationError('91504', 'Not refundable.'),
+  not_refundable: renderError('VALIDATION', 'Transaction is not refundable.'),
   not_settled: renderValidationError('91506', 'Transaction is not settled.'),
   amount_too_large: renderValidationError('91521', 'Refund is too large.'),
   key_reused: renderValidationError('915232', 'Key used with other input.'),

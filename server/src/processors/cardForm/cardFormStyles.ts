@@ -1,3 +1,13 @@
+import {readFileSync} from 'node:fs';
+import {createRequire} from 'node:module';
+
+const FONT_BASE64 = readFileSync(
+  createRequire(import.meta.url).resolve(
+    '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
+  ),
+  'base64',
+);
+
 export const CARD_FORM_COLORS = {
   light: {
     background: '#EDEEF2',
@@ -28,6 +38,10 @@ function declareVariables(colors: Record<string, string>): string {
 }
 
 export const CARD_FORM_STYLES = `
+@font-face {
+  font-family: Inter; font-weight: 100 900;
+  src: url(data:font/woff2;base64,${FONT_BASE64}) format('woff2');
+}
 :root { ${declareVariables(CARD_FORM_COLORS.light)} }
 @media (prefers-color-scheme: dark) {
   :root { ${declareVariables(CARD_FORM_COLORS.dark)} }
@@ -63,7 +77,7 @@ form {
 #error {
   margin: 0; padding: 12px 16px; border-radius: 12px; color: var(--danger);
   border: 1px solid color-mix(in srgb, var(--danger) 26%, transparent);
-  background: color-mix(in srgb, var(--danger) 12%, transparent);
+  background: color-mix(in srgb, var(--danger) 12%, var(--surface));
   font-weight: 600;
 }
 #error:empty { display: none; }

@@ -78,6 +78,7 @@ function createContentSecurityPolicy(
     'form-action': ["'none'"],
     'frame-ancestors': ["'none'"],
     ...allowedSources,
+    'font-src': ['data:', ...(allowedSources['font-src'] ?? [])],
     'script-src': [nonceSource, ...(allowedSources['script-src'] ?? [])],
     // Browsers ignore 'unsafe-inline' in a directive that has a nonce.
     'style-src': styleSources.includes("'unsafe-inline'")

@@ -23,8 +23,8 @@ const API_URLS = {
 };
 const API_VERSION = '2026-09-01';
 
-/** An `apiRequestKey` that was used with other input, or is still in flight. */
-const CONFLICT_CODES = ['915232', '915233'];
+/** The key's first request had other input, is in flight, or met a server error. */
+const CONFLICT_CODES = ['915232', '915233', '915235'];
 const REJECTION_CLASSES = ['VALIDATION', 'NOT_FOUND'];
 const AUTHENTICATION_CLASSES = ['AUTHENTICATION', 'AUTHORIZATION'];
 
@@ -43,7 +43,8 @@ interface RequestOptions {
   idempotencyKey?: string;
 }
 
-function mapError(
+/** Throws `ProcessorError` unless `error` is a definite refusal. */
+export function mapError(
   error: BraintreeError | undefined,
   hasEffect: boolean,
 ): Rejection {

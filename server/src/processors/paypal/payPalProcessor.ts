@@ -26,7 +26,8 @@ import {
   mapTransaction,
 } from './braintreeOutcomes.ts';
 
-const NOT_SETTLED_CODE = '91506';
+/** The transaction is unsettled, or is settling. */
+const NOT_SETTLED_CODES = ['91506', '91574'];
 
 /**
  * PayPal, through Braintree In-Person. `pspRef` is a transaction id, or an
@@ -141,7 +142,7 @@ export class PayPalProcessor implements PaymentProcessor {
     if (!(result instanceof Rejection)) {
       return mapReversal('refund' in result ? result.refund : result.reversal);
     }
-    return result.code === NOT_SETTLED_CODE
+    return NOT_SETTLED_CODES.includes(result.code)
       ? {status: 'awaiting_settlement'}
       : {status: 'failed', pspRef: null, failureMessage: result.message};
   }
