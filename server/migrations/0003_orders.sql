@@ -94,8 +94,9 @@ CREATE TABLE audit_entries (
       'payment_intent', 'payment_confirmation', 'payment_cancellation',
       'payment_success', 'payment_failure', 'late_charge',
       'checkin', 'checkin_undo',
-      'refund_request', 'refund_approval', 'refund_denial', 'refund', 'refund_failure',
-      'exchange_request', 'exchange_cancellation', 'exchange',
+      'refund_request', 'refund_approval', 'refund_denial', 'refund_retry',
+      'refund_pending', 'refund', 'refund_failure',
+      'exchange_request', 'exchange_cancellation', 'exchange_expiry', 'exchange',
       'email_request', 'voucher_void', 'settings_change', 'import'
     )
   ),

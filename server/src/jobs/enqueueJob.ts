@@ -2,7 +2,9 @@ import {executeStatement, type Database} from '../db/query.ts';
 
 export interface JobPayloads {
   expire_order: {orderId: string};
+  expire_exchange: {orderId: string; exchangeId: string};
   reconcile_payment: {paymentId: string};
+  reconcile_refund: {refundId: string};
   send_sign_in_code: {email: string};
   send_receipt: {orderId: string; email: string};
   send_waiver: {ticketId: string; email: string};

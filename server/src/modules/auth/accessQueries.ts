@@ -13,6 +13,10 @@ const OWNER_QUERIES = {
   paymentId: `SELECT org_id, timezone FROM payments
     JOIN orders ON orders.id = payments.order_id
     JOIN events ON events.id = orders.event_id WHERE payments.id = $2`,
+  refundId: `SELECT org_id, timezone FROM refunds
+    JOIN events ON events.id = refunds.event_id WHERE refunds.id = $2`,
+  exchangeId: `SELECT org_id, timezone FROM exchanges
+    JOIN events ON events.id = exchanges.event_id WHERE exchanges.id = $2`,
 };
 
 export type ResourceParameter = keyof typeof OWNER_QUERIES;
