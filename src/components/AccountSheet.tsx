@@ -1,0 +1,47 @@
+import {useContext} from 'react';
+import {StyleSheet} from 'react-native';
+import {ROLE_LABELS} from '../features/session/roles';
+import {useServices} from '../hooks/useServices';
+import {WorkspaceContext} from '../hooks/useWorkspace';
+import {spacing} from '../styles';
+import {BottomSheet} from './BottomSheet';
+import {Card} from './Card';
+import {IconTile} from './IconTile';
+import {ScrollContent} from './ScrollContent';
+import {SignOutButton} from './SignOutButton';
+import {ValueRow} from './ValueRow';
+
+interface Props {
+  /** Undefined until the user has loaded. */
+  email: string | undefined;
+  onClose(): void;
+}
+
+export function AccountSheet({email, onClose}: Props) {
+  const {appVersion} = useServices();
+  const membership = useContext(WorkspaceContext)?.membership;
+  return (
+    <BottomSheet
+      title="Account"
+      leading={<IconTile icon="account-outline" size={48} />}
+      onClose={onClose}
+      footer={<SignOutButton />}>
+      <ScrollContent>
+        <Card style={styles.details}>
+          {email && <ValueRow label="E-mail" value={email} />}
+          {membership && (
+            <>
+              <ValueRow label="Company" value={membership.organizationName} />
+              <ValueRow label="Role" value={ROLE_LABELS[membership.role]} />
+            </>
+          )}
+          <ValueRow label="App version" value={appVersion} />
+        </Card>
+      </ScrollContent>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {gap: spacing.lg},
+});

@@ -1,0 +1,45 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {spacing, type Tone} from '../styles';
+import {Button} from './Button';
+import type {IconName} from './Icon';
+import {IconTile} from './IconTile';
+import {Text} from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  /** One or two sentences that say what to do next. */
+  message: string;
+  tone?: Tone;
+  action?: {label: string; onPress(): unknown; isLoading?: boolean};
+}
+
+export function EmptyState({icon, title, message, tone, action}: Props) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}>
+      <IconTile icon={icon} tone={tone} size={84} />
+      <Text role="heading" variant="subheading" isCentered style={styles.title}>
+        {title}
+      </Text>
+      <Text color="textSecondary" isCentered style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button {...action} isCompact style={styles.action} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xxl,
+  },
+  title: {marginTop: spacing.sm},
+  message: {maxWidth: 340, width: '100%'},
+  action: {marginTop: spacing.md, minWidth: 120},
+});

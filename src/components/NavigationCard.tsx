@@ -1,0 +1,47 @@
+import {StyleSheet, View} from 'react-native';
+import {spacing, useTheme} from '../styles';
+import {Card} from './Card';
+import {Icon, type IconName} from './Icon';
+import {IconTile} from './IconTile';
+import {Text} from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  onPress(): void;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+}
+
+/** One choice in a picker list. */
+export function NavigationCard({icon, title, subtitle, ...cardProps}: Props) {
+  const {colors} = useTheme();
+  const {isSelected, isDisabled} = cardProps;
+  return (
+    <Card
+      {...cardProps}
+      aria-label={`${title}, ${subtitle}`}
+      aria-selected={isSelected}
+      style={styles.card}>
+      <IconTile
+        icon={icon}
+        tone={isDisabled ? 'neutral' : 'accent'}
+        size={56}
+      />
+      <View style={styles.text}>
+        <Text variant="button" numberOfLines={3}>
+          {title}
+        </Text>
+        <Text variant="caption">{subtitle}</Text>
+      </View>
+      {isSelected && <Icon name="check-circle" color={colors.accent} />}
+      {!isSelected && !isDisabled && <Icon name="chevron-right" />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  text: {flex: 1, gap: 2},
+});

@@ -1,0 +1,45 @@
+import {View} from 'react-native';
+import {OFFLINE_MESSAGE} from '../api/errorMessages';
+import {useLazyGetHealthQuery} from '../features/connection/connectionApi';
+import {useIsOffline} from '../hooks/useIsOffline';
+import {createStyles, spacing, useTheme} from '../styles';
+import {Button} from './Button';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+export function OfflineBanner() {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const [checkHealth] = useLazyGetHealthQuery();
+  const isOffline = useIsOffline();
+
+  if (!isOffline) {
+    return null;
+  }
+  return (
+    <View style={styles.banner}>
+      <Icon name="wifi-off" size={20} color={colors.onAttention} />
+      <Text variant="captionStrong" color="onAttention" style={styles.message}>
+        {OFFLINE_MESSAGE}
+      </Text>
+      <Button
+        label="Retry"
+        accessibilityLabel="Retry connection"
+        variant="link"
+        labelColor="onAttention"
+        onPress={() => checkHealth()}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    backgroundColor: colors.attention,
+  },
+  message: {flex: 1, paddingVertical: spacing.xs},
+}));

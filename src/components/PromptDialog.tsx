@@ -1,0 +1,62 @@
+import {useState} from 'react';
+import {Platform, StyleSheet} from 'react-native';
+import type {ZodType} from 'zod';
+import {ConfirmDialog, type ConfirmDialogProps} from './ConfirmDialog';
+import {ErrorNotice} from './ErrorNotice';
+import {TextField, type TextFieldProps} from './TextField';
+
+interface Props extends Omit<ConfirmDialogProps, 'onConfirm' | 'children'> {
+  field: TextFieldProps;
+  initialValue?: string;
+  /** Validates the text; `onSubmit` receives its output. */
+  schema: ZodType<string>;
+  onSubmit(value: string): unknown;
+  /** The error of the request that `onSubmit` started. */
+  error?: unknown;
+}
+
+/** A dialog with one text field. Open while mounted. */
+export function PromptDialog({
+  field,
+  initialValue = '',
+  schema,
+  onSubmit,
+  error,
+  ...dialogProps
+}: Props) {
+  const [text, setText] = useState(initialValue);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const result = schema.safeParse(text);
+
+  function submitText() {
+    setHasSubmitted(true);
+    if (result.success && !dialogProps.isLoading) {
+      return onSubmit(result.data);
+    }
+  }
+
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      onConfirm={submitText}
+      style={styles.dialog}>
+      <TextField
+        autoFocus
+        isInset
+        enterKeyHint="done"
+        {...field}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitText}
+        error={hasSubmitted ? result.error?.issues[0]?.message : undefined}
+      />
+      <ErrorNotice error={error} />
+    </ConfirmDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  // react-native-dialog avoids the keyboard on iOS only, and an edge-to-edge
+  // Android window does not resize for it.
+  dialog: {marginBottom: Platform.select({android: 260, default: 0})},
+});

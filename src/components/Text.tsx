@@ -1,0 +1,48 @@
+import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
+import {
+  getMaxFontScale,
+  typography,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+} from '../styles';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  /** Defaults to `textSecondary` for captions and labels, and `text` otherwise. */
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Tabular figures, for amounts and counters. */
+  isNumeric?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = variant === 'caption' || variant === 'label'
+    ? 'textSecondary'
+    : 'text',
+  isCentered,
+  isNumeric,
+  style,
+  ...textProps
+}: Props) {
+  const {colors} = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[
+        typography[variant],
+        {color: colors[color]},
+        isCentered && styles.centered,
+        isNumeric && styles.numeric,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: {textAlign: 'center'},
+  numeric: {fontVariant: ['tabular-nums']},
+});
