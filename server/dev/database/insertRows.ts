@@ -155,3 +155,52 @@ export function insertPromoCode(
     [eventId, code, kind, value, usesLeft, expiresAt],
   );
 }
+
+export interface GuestFields {
+  name: string;
+  photoUrl?: string;
+}
+
+export async function insertGuest(
+  db: Database,
+  eventId: string,
+  {name, photoUrl}: GuestFields,
+  ticketTypeIds: string[] = [],
+) {
+  const guestId = await insertRow(
+    db,
+    'INSERT INTO guests (event_id, name, photo_url) VALUES ($1, $2, $3)',
+    [eventId, name, photoUrl],
+  );
+  await executeStatement(
+    db,
+    'INSERT INTO guest_ticket_types SELECT $1, unnest($2::uuid[])',
+    [guestId, ticketTypeIds],
+  );
+  return guestId;
+}
+
+export interface SessionFields {
+  title: string;
+  startsAt: Date;
+  endsAt: Date;
+}
+
+export async function insertSession(
+  db: Database,
+  eventId: string,
+  {title, startsAt, endsAt}: SessionFields,
+  ticketTypeIds: string[] = [],
+) {
+  const sessionId = await insertRow(
+    db,
+    'INSERT INTO sessions (event_id, title, starts_at, ends_at) VALUES ($1, $2, $3, $4)',
+    [eventId, title, startsAt, endsAt],
+  );
+  await executeStatement(
+    db,
+    'INSERT INTO session_ticket_types SELECT $1, unnest($2::uuid[])',
+    [sessionId, ticketTypeIds],
+  );
+  return sessionId;
+}

@@ -3,6 +3,7 @@ import {userInfo} from 'node:os';
 import {fileURLToPath} from 'node:url';
 import dotenv from 'dotenv';
 import pg from 'pg';
+import {SetupError} from '../setupError.ts';
 
 /** Where libpq builds look for the server's socket: Linux distributions, then macOS. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
@@ -46,7 +47,7 @@ function quoteDatabaseName(databaseUrl: string): string {
 
 function createSetupError(cause: unknown): Error {
   const {message, code} = cause as NodeJS.ErrnoException;
-  return new Error(
+  return new SetupError(
     `Cannot use PostgreSQL (${message || code}). Start PostgreSQL 15 or later and set DATABASE_URL, ` +
       'in the environment or in .env, to a role that may create databases: ' +
       'postgres://user:password@localhost:5432/foyer_dev',

@@ -20,11 +20,23 @@ const JOB_HANDLERS: JobHandlers = {
   send_sign_in_code: sendSignInCode,
 };
 
+type JobName = keyof JobPayloads;
+
+export const JOB_NAMES = Object.keys(JOB_HANDLERS) as JobName[];
+
+export async function runJob(
+  context: Context,
+  name: JobName,
+  payload: unknown,
+): Promise<void> {
+  // enqueueJob has checked the payload's type against the job's name.
+  await JOB_HANDLERS[name]?.(context, payload as never);
+}
+
 export function createTaskList(context: Context): TaskList {
   const tasks: TaskList = {run_maintenance: () => runMaintenance(context)};
-  for (const [name, handleJob] of Object.entries(JOB_HANDLERS)) {
-    // enqueueJob has checked the payload's type against the job's name.
-    tasks[name] = payload => handleJob(context, payload as never);
+  for (const name of JOB_NAMES) {
+    tasks[name] = payload => runJob(context, name, payload);
   }
   return tasks;
 }

@@ -1,0 +1,20 @@
+import {portraitRoutes} from '../seed/portraits.ts';
+import type {DevRoutes} from './devPlugin.ts';
+import {inboxRoutes} from './inboxRoutes.ts';
+import {jobRoutes} from './jobRoutes.ts';
+import {merchantRoutes} from './merchantRoutes.ts';
+import {scenarioRoutes} from './scenarioRoutes.ts';
+
+const DEV_ROUTES = [
+  scenarioRoutes,
+  merchantRoutes,
+  inboxRoutes,
+  jobRoutes,
+  portraitRoutes,
+];
+
+export const devRoutes: DevRoutes = async (app, {context, inbox}) => {
+  for (const routes of DEV_ROUTES) {
+    await app.register(routes, {context, inbox});
+  }
+};

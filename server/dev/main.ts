@@ -1,0 +1,44 @@
+import {parseArgs} from 'node:util';
+import closeWithGrace from 'close-with-grace';
+import {DEMO_LOGINS} from './logins.ts';
+import {SetupError} from './setupError.ts';
+import {startDevServer} from './startDevServer.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+function formatLogins(): string[] {
+  return DEMO_LOGINS.map(
+    ({email, password, description}) =>
+      `  ${email.padEnd(26)}${password.padEnd(24)}${description}`,
+  );
+}
+
+function exitOnSetupError(error: unknown): never {
+  if (error instanceof SetupError) {
+    console.error(error.message);
+    process.exit(1);
+  }
+  throw error;
+}
+
+const {values: flags} = parseArgs({options: {'no-seed': {type: 'boolean'}}});
+const shouldSeed = !flags['no-seed'];
+const startup = startDevServer(process.env, {shouldSeed});
+
+// A signal during startup waits for it, so that no database is left half seeded.
+closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS}, async ({err}) => {
+  if (err) {
+    console.error(err);
+  }
+  await (await startup).close();
+});
+
+const {url} = await startup.catch(exitOnSetupError);
+console.log(
+  [
+    `Foyer API      ${url}`,
+    `Dev page       ${url}/dev  (inbox, card reader, sample codes)`,
+    ...(shouldSeed ? ['', 'Logins', ...formatLogins()] : []),
+    '',
+  ].join('\n'),
+);

@@ -1,0 +1,82 @@
+import cors from '@fastify/cors';
+import {loadConfig, type Config} from '../src/config.ts';
+import {migrateDatabase} from '../src/db/migrate.ts';
+import {createContext, startServer, type RunningServer} from '../src/server.ts';
+import {devRoutes} from './control/devRoutes.ts';
+import {
+  createDatabaseIfMissing,
+  getDatabaseUrl,
+} from './database/localDatabase.ts';
+import {startInbox} from './inbox/startInbox.ts';
+import {createDevProcessor} from './processors/createDevProcessor.ts';
+import {startFakeProcessors} from './processors/startFakeProcessors.ts';
+import {restoreMerchants} from './scenarios/merchants.ts';
+import {seedEmptyDatabase} from './seed/seedDatabase.ts';
+import {SetupError} from './setupError.ts';
+
+/** Fixed, so that stored credentials survive a restart. It protects only fake ones. */
+const CREDENTIALS_KEY = Buffer.alloc(32, 'foyer-dev').toString('base64');
+
+/** The browser preview runs on another port of this machine. */
+const LOOPBACK_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+
+const CORS_OPTIONS = {
+  origin: LOOPBACK_ORIGIN,
+  methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  exposedHeaders: ['retry-after'],
+  maxAge: 600,
+};
+
+function describeListenError(error: NodeJS.ErrnoException, config: Config) {
+  return error.code === 'EADDRINUSE'
+    ? new SetupError(
+        `Port ${config.PORT} is in use. Stop the process that holds it, or set PORT to another.`,
+      )
+    : error;
+}
+
+/** Starts the production server with a loopback inbox, fake processors and the /dev routes. */
+export async function startDevServer(
+  environment: NodeJS.ProcessEnv,
+  {shouldSeed}: {shouldSeed: boolean},
+): Promise<RunningServer> {
+  const databaseUrl = environment.DATABASE_URL || getDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+
+  const inbox = await startInbox();
+  const fakes = await startFakeProcessors();
+  const config = loadConfig({
+    LOG_LEVEL: 'warn',
+    ...environment,
+    DATABASE_URL: databaseUrl,
+    CREDENTIALS_KEY,
+    SMTP_URL: inbox.smtpUrl,
+    MAIL_FROM: 'Foyer <tickets@foyer.test>',
+  });
+  const context = {
+    ...createContext(config, credentials =>
+      createDevProcessor(credentials, fakes.endpoints),
+    ),
+    fakes,
+  };
+
+  await migrateDatabase(databaseUrl, context.logger);
+  await restoreMerchants(context);
+  if (shouldSeed) {
+    await seedEmptyDatabase(context);
+  }
+
+  const server = await startServer(config, context, async app => {
+    await app.register(cors, CORS_OPTIONS);
+    await app.register(devRoutes, {prefix: '/dev', context, inbox});
+  }).catch(error => {
+    throw describeListenError(error, config);
+  });
+  return {
+    url: server.url,
+    async close() {
+      await server.close();
+      await Promise.all([inbox.close(), fakes.close()]);
+    },
+  };
+}
