@@ -1,0 +1,3 @@
+import {generatedApi} from '../../api/generatedApi';
+
+export const {useGetHealthQuery, useLazyGetHealthQuery} = generatedApi;
