@@ -36,7 +36,7 @@ export async function searchOrders(
   return createPage(rows, row => row.sequenceNumber);
 }
 
-/** A ticket matches by its own holder, or by its order's number, e-mail or card digits. */
+/** A ticket matches by its order's search terms, except those of the other tickets' holders. */
 export async function searchTickets(
   db: Database,
   eventId: string,
@@ -50,14 +50,21 @@ export async function searchTickets(
     `SELECT tickets.id, order_id, number AS order_number, customer_email, holder_name,
        tickets.status, checked_in_at, sequence_number, position,
        (SELECT name FROM ticket_types WHERE id = ticket_type_id) AS ticket_type_name
-     FROM orders JOIN tickets ON order_id = orders.id
+     FROM orders
+     CROSS JOIN LATERAL (
+       SELECT tsvector_to_array(build_search_vector(
+         string_agg(concat_ws(' ', holder_name, holder_email), ' ')
+       )) AS terms
+       FROM tickets WHERE order_id = orders.id
+     ) AS holders
+     JOIN tickets ON order_id = orders.id
      WHERE orders.event_id = $1
        AND search_vector @@ build_search_query($2)
        AND ($3::bigint IS NULL OR (sequence_number <= $3 AND (sequence_number < $3 OR position > $4)))
-       AND build_search_vector(concat_ws(
-         ' ', number, customer_email, holder_name, holder_email,
-         (SELECT string_agg(card_last4, ' ') FROM payments WHERE payments.order_id = orders.id)
-       )) @@ build_search_query($2)
+       AND (
+         ts_delete(search_vector, holders.terms)
+         || build_search_vector(concat_ws(' ', number, customer_email, holder_name, holder_email))
+       ) @@ build_search_query($2)
      ORDER BY sequence_number DESC, position
      LIMIT $5`,
     [eventId, query, sequenceNumber, position, PAGE_SIZE + 1],
