@@ -1,0 +1,55 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon, type IconName} from '../components/Icon';
+import {useWorkspace} from '../hooks/useWorkspace';
+import {typography, useTheme} from '../styles';
+import {TABS} from './tabs';
+import type {HomeTabParamList} from './types';
+
+const TAB_BAR_HEIGHT = 58;
+
+const Tab = createBottomTabNavigator<HomeTabParamList>();
+
+function createIconRenderer(icon: IconName, selectedIcon: IconName) {
+  return ({focused, color}: {focused: boolean; color: string}) => (
+    <Icon name={focused ? selectedIcon : icon} size={25} color={color} />
+  );
+}
+
+export function HomeTabs() {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const {permissions} = useWorkspace().membership;
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelPosition: 'below-icon',
+        // Six labels share one row; iOS enlarges them on a long press instead.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.bar, {height: TAB_BAR_HEIGHT + insets.bottom}],
+      }}>
+      {TABS.filter(tab => permissions.includes(tab.permission)).map(tab => (
+        <Tab.Screen
+          key={tab.name}
+          name={tab.name}
+          component={tab.component}
+          options={{
+            title: tab.title,
+            tabBarIcon: createIconRenderer(tab.icon, tab.selectedIcon),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {paddingTop: 3},
+  // The navigator's default weight would make Android look for another font file.
+  label: {...typography.tab, fontWeight: 'normal', marginHorizontal: -5},
+});

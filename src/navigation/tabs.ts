@@ -1,0 +1,43 @@
+import type {ComponentType} from 'react';
+import type {Permission} from '../api/generatedApi';
+import type {IconName} from '../components/Icon';
+import {GuestsScreen} from '../screens/Catalog/GuestsScreen';
+import {ScheduleScreen} from '../screens/Catalog/ScheduleScreen';
+import {SellScreen} from '../screens/Catalog/SellScreen';
+import type {HomeTabParamList} from './types';
+
+interface TabDefinition {
+  name: keyof HomeTabParamList;
+  title: string;
+  component: ComponentType;
+  permission: Permission;
+  icon: IconName;
+  selectedIcon: IconName;
+}
+
+export const TABS: TabDefinition[] = [
+  {
+    name: 'Sell',
+    title: 'Sell',
+    component: SellScreen,
+    permission: 'sell',
+    icon: 'ticket-confirmation-outline',
+    selectedIcon: 'ticket-confirmation',
+  },
+  {
+    name: 'Guests',
+    title: 'Guests',
+    component: GuestsScreen,
+    permission: 'sell',
+    icon: 'account-star-outline',
+    selectedIcon: 'account-star',
+  },
+  {
+    name: 'Schedule',
+    title: 'Schedule',
+    component: ScheduleScreen,
+    permission: 'sell',
+    icon: 'calendar-clock-outline',
+    selectedIcon: 'calendar-clock',
+  },
+];

@@ -1,0 +1,41 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Guest} from '../../../api/generatedApi';
+import {Card} from '../../../components/Card';
+import {Text} from '../../../components/Text';
+import {spacing} from '../../../styles';
+import {formatCount} from '../../../utils/text';
+import {GuestPhoto} from './GuestPhoto';
+
+interface Props {
+  guest: Guest;
+  onPress(guest: Guest): void;
+}
+
+export const GuestCard = memo(function GuestCardView({guest, onPress}: Props) {
+  const ticketTypes = formatCount(guest.ticketTypeIds.length, 'ticket type');
+  return (
+    <Card
+      aria-label={`${guest.name}, ${ticketTypes}`}
+      onPress={() => onPress(guest)}
+      style={styles.card}>
+      <GuestPhoto
+        guest={guest}
+        initialsVariant="display"
+        style={styles.photo}
+      />
+      <View style={styles.details}>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {guest.name}
+        </Text>
+        <Text variant="caption">{ticketTypes}</Text>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1, padding: 0, overflow: 'hidden'},
+  photo: {width: '100%', aspectRatio: 1.12},
+  details: {paddingHorizontal: spacing.md, paddingVertical: 10},
+});

@@ -1,0 +1,107 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {useCallback, useMemo, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Session} from '../../../api/generatedApi';
+import {ChipRow} from '../../../components/ChipRow';
+import {List} from '../../../components/List';
+import {
+  buildScheduleRows,
+  findCurrentRowIndex,
+  isSessionRunning,
+  type ScheduleRow,
+} from '../../../features/catalog/schedule';
+import {useNow} from '../../../hooks/useNow';
+import {usePullToRefresh} from '../../../hooks/usePullToRefresh';
+import {spacing} from '../../../styles';
+import {formatEventDate} from '../../../utils/eventTime';
+import {DaySeparator} from './DaySeparator';
+import {SessionCard} from './SessionCard';
+
+const CLOCK_INTERVAL_MS = 30_000;
+
+interface Props {
+  sessions: Session[];
+  onSessionPress(session: Session): void;
+  onRefresh(): PromiseLike<unknown>;
+}
+
+/** Opens at the current session. The day chips scroll the list and follow it. */
+export function ScheduleList({sessions, onSessionPress, onRefresh}: Props) {
+  const listRef = useRef<FlashListRef<ScheduleRow>>(null);
+  const refreshProps = usePullToRefresh(onRefresh);
+  const nowMs = useNow(CLOCK_INTERVAL_MS);
+  const rows = useMemo(() => buildScheduleRows(sessions), [sessions]);
+  const [initialIndex] = useState(() => findCurrentRowIndex(rows, nowMs));
+  const [selectedDate, setSelectedDate] = useState(rows[initialIndex]?.date);
+  // A short last day cannot reach the top, so only the user's scrolling moves the chip.
+  const isUserScrolling = useRef(false);
+
+  const dayOptions = useMemo(
+    () =>
+      rows
+        .filter(row => row.type === 'day')
+        .map(({date}) => ({
+          value: date,
+          label: formatEventDate(date, 'EEE d'),
+        })),
+    [rows],
+  );
+
+  const renderRow = useCallback(
+    (row: ScheduleRow) =>
+      row.type === 'day' ? (
+        <DaySeparator date={row.date} />
+      ) : (
+        <SessionCard
+          session={row.session}
+          isRunning={isSessionRunning(row.session, nowMs)}
+          onPress={onSessionPress}
+        />
+      ),
+    [nowMs, onSessionPress],
+  );
+
+  function scrollToDay(date: string | undefined) {
+    isUserScrolling.current = false;
+    setSelectedDate(date);
+    listRef.current?.scrollToIndex({
+      index: rows.findIndex(row => row.date === date),
+    });
+  }
+
+  function followScroll() {
+    if (isUserScrolling.current && listRef.current) {
+      setSelectedDate(rows[listRef.current.getFirstVisibleIndex()]?.date);
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.days}>
+        <ChipRow
+          label="Day"
+          options={dayOptions}
+          value={selectedDate}
+          onChange={scrollToDay}
+        />
+      </View>
+      <List
+        {...refreshProps}
+        ref={listRef}
+        data={rows}
+        initialScrollIndex={initialIndex}
+        keyExtractor={row => (row.type === 'day' ? row.date : row.session.id)}
+        getItemType={row => row.type}
+        renderItem={renderRow}
+        onScrollBeginDrag={() => {
+          isUserScrolling.current = true;
+        }}
+        onScroll={followScroll}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: {paddingTop: spacing.xs, paddingBottom: spacing.md},
+});
