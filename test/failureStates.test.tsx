@@ -1,0 +1,162 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+import {membership} from '../dev/fake-api/fixtures';
+import {
+  createListResponse,
+  createProblemResponse,
+  NOT_PERMITTED,
+  SERVICE_UNAVAILABLE,
+  UNAUTHENTICATED,
+} from '../dev/fake-api/responses';
+import {FakeDevice} from '../dev/fakeDevice';
+import {fakeApi, renderApp} from './renderApp';
+
+const OFFLINE_BANNER = 'Offline. Sales and check-in are paused.';
+const TICKET_TYPES = 'GET /events/*/ticket-types';
+const GUESTS = 'GET /events/*/guests';
+
+describe('offline', () => {
+  it('shows the banner over the loaded catalog when the network drops', async () => {
+    const {device} = await renderApp();
+    await screen.findByText('Weekend Pass');
+
+    act(() => device.setConnected(false));
+
+    expect(await screen.findByText(OFFLINE_BANNER)).toBeVisible();
+    expect(screen.getByText('Weekend Pass')).toBeVisible();
+  });
+
+  it('loads by itself when the network returns after an offline launch', async () => {
+    const device = new FakeDevice();
+    device.setConnected(false);
+    await renderApp({device});
+    await screen.findByText('No connection');
+
+    act(() => device.setConnected(true));
+
+    expect(await screen.findByText('Weekend Pass')).toBeVisible();
+    expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
+  });
+
+  it('recovers by itself when the server answers again', async () => {
+    fakeApi.setResponse('GET /health', 'disconnect');
+    fakeApi.setNextResponse(GUESTS, 'disconnect');
+    await renderApp();
+    await screen.findByText('Weekend Pass');
+    fireEvent.press(screen.getByText('Guests'));
+    await screen.findByText(OFFLINE_BANNER);
+
+    fakeApi.setResponse('GET /health', {status: 200, body: {status: 'ok'}});
+
+    expect(await screen.findByText('Mara Quill')).toBeVisible();
+    expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
+  });
+
+  it('shows the banner after a request has waited 15 seconds', async () => {
+    fakeApi.setResponse('GET /health', 'timeout');
+    fakeApi.setResponse(GUESTS, 'timeout');
+    await renderApp();
+    await screen.findByText('Weekend Pass');
+    fireEvent.press(screen.getByText('Guests'));
+    await waitFor(() => expect(fakeApi.listRequests(GUESTS)).toHaveLength(1));
+
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+    expect(await screen.findByText(OFFLINE_BANNER)).toBeVisible();
+  });
+});
+
+describe('401', () => {
+  it('returns to sign-in and removes the token', async () => {
+    fakeApi.setResponse(TICKET_TYPES, UNAUTHENTICATED);
+
+    const {keystore} = await renderApp();
+
+    expect(await screen.findByText(/Your session has ended/)).toBeVisible();
+    expect(keystore.token).toBeNull();
+  });
+
+  it('keeps the cart for the next sign-in', async () => {
+    fakeApi.setNextResponse(GUESTS, UNAUTHENTICATED);
+    await renderApp();
+    fireEvent.press(await screen.findByText('Weekend Pass'));
+    fireEvent.press(screen.getByText('Guests'));
+
+    fireEvent.press(await screen.findByRole('radio', {name: 'Password'}));
+    fireEvent.changeText(screen.getByLabelText('E-mail'), 'dana@example.com');
+    fireEvent.changeText(screen.getByLabelText('Password'), 'secret');
+    fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
+
+    expect(
+      await screen.findByLabelText('Checkout, 1 ticket, $120.00'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('403', () => {
+  it('shows "Not permitted"', async () => {
+    fakeApi.setResponse(TICKET_TYPES, NOT_PERMITTED);
+
+    await renderApp();
+
+    expect(await screen.findByText(/^Not permitted/)).toBeVisible();
+  });
+
+  it('reloads the memberships, so that lost access shows at once', async () => {
+    fakeApi.setNextResponse(
+      'GET /memberships',
+      createListResponse([membership]),
+    );
+    fakeApi.setResponse('GET /memberships', createListResponse([]));
+    fakeApi.setResponse(TICKET_TYPES, NOT_PERMITTED);
+
+    await renderApp();
+
+    expect(await screen.findByText('No box-office access')).toBeVisible();
+  });
+});
+
+describe('server errors', () => {
+  it('retries a read that an overloaded server refused', async () => {
+    fakeApi.setNextResponse(TICKET_TYPES, SERVICE_UNAVAILABLE);
+
+    await renderApp();
+
+    expect(await screen.findByText('Weekend Pass')).toBeVisible();
+  });
+
+  it('loads on Retry after an internal error', async () => {
+    fakeApi.setNextResponse(
+      TICKET_TYPES,
+      createProblemResponse(500, 'internal_error'),
+    );
+    await renderApp();
+
+    fireEvent.press(await screen.findByRole('button', {name: 'Retry'}));
+
+    expect(await screen.findByText('Weekend Pass')).toBeVisible();
+  });
+});
+
+describe('background', () => {
+  it('pauses polling until the app is in front again', async () => {
+    jest.mocked(AppState.addEventListener).mockClear();
+    await renderApp();
+    await screen.findByText('Weekend Pass');
+    const changeAppState = state =>
+      act(async () =>
+        jest
+          .mocked(AppState.addEventListener)
+          .mock.calls.forEach(([, listener]) => listener(state)),
+      );
+
+    await changeAppState('background');
+    await act(() => jest.advanceTimersByTimeAsync(120_000));
+    expect(fakeApi.listRequests(TICKET_TYPES)).toHaveLength(1);
+
+    await changeAppState('active');
+    await waitFor(() =>
+      expect(fakeApi.listRequests(TICKET_TYPES)).toHaveLength(2),
+    );
+  });
+});
