@@ -4,7 +4,7 @@ import {
   correctionsDismissed,
   selectCartCorrections,
 } from '../features/cart/cartSlice';
-import type {CartCorrection} from '../features/cart/cartState';
+import {MAX_LINE_COUNT, type CartCorrection} from '../features/cart/cartState';
 import {useFormatMoney} from '../hooks/useFormatMoney';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {FieldButton} from './FieldButton';
@@ -20,6 +20,8 @@ export function CartCorrectionNotice({style}: {style?: StyleProp<ViewStyle>}) {
 
   function describeCorrection(correction: CartCorrection): string {
     switch (correction.type) {
+      case 'cartFull':
+        return `${correction.name} wasn’t added: one order takes up to ${MAX_LINE_COUNT} ticket types.`;
       case 'unavailable':
         return `${correction.name} is no longer on sale and was removed.`;
       case 'shortage':

@@ -10,7 +10,12 @@ import {
   limitLineToStock,
   setLineQuantity,
 } from './cartLines';
-import type {CartState, Checkout, Holder} from './cartState';
+import {
+  MAX_LINE_COUNT,
+  type CartState,
+  type Checkout,
+  type Holder,
+} from './cartState';
 
 type LineAction<Payload> = PayloadAction<{ticketTypeId: string} & Payload>;
 
@@ -33,6 +38,10 @@ export const cartSlice = createSlice({
       }
       if (line) {
         setLineQuantity(state, line, line.quantity + 1);
+        return;
+      }
+      if (state.lines.length >= MAX_LINE_COUNT) {
+        state.corrections.push({type: 'cartFull', name: ticketType.name});
         return;
       }
       state.lines.push({

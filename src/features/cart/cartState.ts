@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 export const MAX_LINE_QUANTITY = 20;
+export const MAX_LINE_COUNT = 50;
 
 const holderSchema = z.object({name: z.string(), email: z.string()});
 
@@ -17,6 +18,7 @@ const cartLineSchema = z.object({
 });
 
 const cartCorrectionSchema = z.discriminatedUnion('type', [
+  z.object({type: z.literal('cartFull'), name: z.string()}),
   z.object({type: z.literal('unavailable'), name: z.string()}),
   z.object({
     type: z.literal('shortage'),
