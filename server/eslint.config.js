@@ -1,5 +1,6 @@
 import js from '@eslint/js';
 import {defineConfig, globalIgnores} from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
 import tseslint from 'typescript-eslint';
 
 const developmentCode = {
@@ -32,7 +33,8 @@ export default defineConfig(
       ],
     },
   },
-  restrictImports(['src/**'], [developmentCode]),
+  {files: ['admin/src/**'], extends: [reactHooks.configs.flat.recommended]},
+  restrictImports(['src/**', 'admin/src/**'], [developmentCode]),
   restrictImports(['src/*/**'], [developmentCode, routes]),
   restrictImports(
     ['src/**/*[qQ]ueries.ts'],

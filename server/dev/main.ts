@@ -37,6 +37,7 @@ const {url} = await startup.catch(exitOnSetupError);
 console.log(
   [
     `Foyer API      ${url}`,
+    `Admin console  ${url}/admin`,
     `Dev page       ${url}/dev  (inbox, card reader, sample codes)`,
     ...(shouldSeed ? ['', 'Logins', ...formatLogins()] : []),
     '',

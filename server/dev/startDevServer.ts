@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import {loadConfig, type Config} from '../src/config.ts';
 import {migrateDatabase} from '../src/db/migrate.ts';
 import {createContext, startServer, type RunningServer} from '../src/server.ts';
+import {serveDevConsole} from './console/serveDevConsole.ts';
 import {devRoutes} from './control/devRoutes.ts';
 import {
   createDatabaseIfMissing,
@@ -69,6 +70,7 @@ export async function startDevServer(
   const server = await startServer(config, context, async app => {
     await app.register(cors, CORS_OPTIONS);
     await app.register(devRoutes, {prefix: '/dev', context, inbox});
+    await serveDevConsole(app);
   }).catch(error => {
     throw describeListenError(error, config);
   });

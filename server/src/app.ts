@@ -6,11 +6,13 @@ import {catalogRoutes} from './modules/catalog/routes.ts';
 import {checkInRoutes} from './modules/checkIns/routes.ts';
 import {emailRoutes} from './modules/emails/routes.ts';
 import {healthRoutes} from './modules/health/routes.ts';
+import {importRoutes} from './modules/imports/routes.ts';
 import {lookupRoutes} from './modules/lookup/routes.ts';
 import {orderRoutes} from './modules/orders/routes.ts';
 import {paymentRoutes} from './modules/payments/routes.ts';
 import {pricingRoutes} from './modules/pricing/routes.ts';
 import {readerRoutes} from './modules/readers/routes.ts';
+import {eventSettingsRoutes} from './modules/settings/events/routes.ts';
 import {voucherRoutes} from './modules/vouchers/routes.ts';
 import {registerAuthorization} from './plugins/authorization.ts';
 import {registerErrorHandling, sendProblem} from './plugins/errorHandling.ts';
@@ -33,6 +35,8 @@ const API_ROUTES = [
   checkInRoutes,
   lookupRoutes,
   voucherRoutes,
+  eventSettingsRoutes,
+  importRoutes,
 ];
 
 export interface HttpOptions {

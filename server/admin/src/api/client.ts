@@ -1,0 +1,34 @@
+import createFetchClient from 'openapi-fetch';
+import createQueryHooks from 'openapi-react-query';
+import {getSessionToken, setSessionToken} from '../auth/sessionToken.ts';
+import type {components, paths} from './generatedSchema.ts';
+
+export type Schemas = components['schemas'];
+
+/** For calls outside a query, such as downloads. */
+export const fetchClient = createFetchClient<paths>();
+
+fetchClient.use({
+  onRequest({request}) {
+    const token = getSessionToken();
+    if (token) {
+      request.headers.set('authorization', `Bearer ${token}`);
+    }
+  },
+  async onResponse({response}) {
+    if (response.ok) {
+      return;
+    }
+    // A proxy's error page is not a problem document.
+    if (!response.headers.get('content-type')?.includes('problem+json')) {
+      throw new Error(`Unexpected response with status ${response.status}.`);
+    }
+    const problem: Schemas['Problem'] = await response.clone().json();
+    if (problem.code === 'unauthenticated') {
+      setSessionToken(null);
+    }
+  },
+});
+
+/** Typed TanStack Query hooks. A refused request's `error` is its problem document. */
+export const api = createQueryHooks(fetchClient);

@@ -1,0 +1,29 @@
+import type {Schemas} from './client.ts';
+
+type Problem = Schemas['Problem'];
+
+export function isProblem(error: unknown): error is Problem {
+  return typeof error === 'object' && error !== null && 'detail' in error;
+}
+
+const MESSAGES: Partial<Record<Problem['code'], string>> = {
+  internal_error: 'Something went wrong on the server. Try again.',
+  invalid_request: 'This value isn’t accepted. Check it and try again.',
+  not_found: 'This no longer exists, or you no longer have access to it.',
+  not_permitted: 'Your role doesn’t allow this.',
+  organization_suspended: 'This organization is suspended.',
+  processor_unavailable: 'The payment processor didn’t answer. Try again.',
+  request_too_large: 'This is too large to send.',
+  service_unavailable: 'The server is busy. Try again in a moment.',
+  sign_in_failed: 'Sign-in failed. Check your details and try again.',
+  too_many_attempts: 'Too many attempts. Wait a few minutes and try again.',
+  unauthenticated: 'Your session has ended. Sign in again.',
+};
+
+/** The text that users see for a failed request. */
+export function getErrorMessage(error: unknown): string {
+  if (!isProblem(error)) {
+    return 'Can’t reach the server. Check your connection and try again.';
+  }
+  return MESSAGES[error.code] ?? error.detail;
+}

@@ -1,0 +1,31 @@
+import {Avatar, Menu} from '@mantine/core';
+import {IconLogout} from '@tabler/icons-react';
+import {api} from '../api/client.ts';
+import {ROLES} from '../auth/roles.ts';
+import {useSignOut} from '../auth/useSignOut.ts';
+import {MenuButton} from './MenuButton.tsx';
+import {useOrganization} from './scope.ts';
+
+export function AccountMenu() {
+  const {role} = useOrganization();
+  const email = api.useQuery('get', '/auth/user').data?.email ?? '';
+  const signOut = useSignOut();
+
+  return (
+    <Menu width="target" position="top">
+      <Menu.Target>
+        <MenuButton
+          aria-label="Account"
+          leading={<Avatar color="accent" name={email} size={36} />}
+          label={email}
+          caption={ROLES[role].label}
+        />
+      </Menu.Target>
+      <Menu.Dropdown>
+        <Menu.Item leftSection={<IconLogout size={16} />} onClick={signOut}>
+          Sign out
+        </Menu.Item>
+      </Menu.Dropdown>
+    </Menu>
+  );
+}

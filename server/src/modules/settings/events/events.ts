@@ -1,0 +1,67 @@
+import {tzOffset} from '@date-fns/tz';
+import type pg from 'pg';
+import {ProblemError} from '../../../http/problem.ts';
+import type {Actor} from '../../auth/actor.ts';
+import {changeSettings, requireFound} from '../changeSettings.ts';
+import {
+  insertEvent,
+  isKnownToDatabase,
+  updateEvent,
+  updateEventArchived,
+} from './queries.ts';
+import type {EventInput} from './schemas.ts';
+
+/** Region/City or UTC. PostgreSQL reads an abbreviation such as CET as a fixed offset. */
+const TIMEZONE_NAME = /^([A-Z][\w-]+(\/[\w+-]+)+|UTC)$/;
+
+/** Reports group by day in PostgreSQL and responses are localized in Node, so both must know it. */
+async function assertTimezone(pool: pg.Pool, timezone: string): Promise<void> {
+  const isKnown =
+    TIMEZONE_NAME.test(timezone) &&
+    (await isKnownToDatabase(pool, timezone)) &&
+    !Number.isNaN(tzOffset(timezone, new Date()));
+  if (!isKnown) {
+    throw new ProblemError(
+      'invalid_request',
+      'timezone must be an IANA time zone name, such as America/Chicago.',
+      {field: 'timezone'},
+    );
+  }
+}
+
+export async function createEvent(
+  pool: pg.Pool,
+  actor: Actor,
+  input: EventInput,
+) {
+  await assertTimezone(pool, input.timezone);
+  return changeSettings(pool, actor, 'event_created', async transaction => {
+    const event = await insertEvent(transaction, actor.orgId, input);
+    return {eventId: requireFound(event, 'processorAccountId').id, ...input};
+  });
+}
+
+export async function editEvent(
+  pool: pg.Pool,
+  actor: Actor,
+  eventId: string,
+  input: EventInput,
+) {
+  await assertTimezone(pool, input.timezone);
+  await changeSettings(pool, actor, 'event_updated', async transaction => {
+    const event = await updateEvent(transaction, eventId, input);
+    return {eventId: requireFound(event, 'processorAccountId').id, ...input};
+  });
+}
+
+export async function setEventArchived(
+  pool: pg.Pool,
+  actor: Actor,
+  eventId: string,
+  isArchived: boolean,
+) {
+  const change = isArchived ? 'event_archived' : 'event_restored';
+  await changeSettings(pool, actor, change, transaction =>
+    updateEventArchived(transaction, eventId, isArchived),
+  );
+}

@@ -1,0 +1,106 @@
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+  type Transaction,
+} from '../../../db/query.ts';
+import type {EventInput, EventSettings} from './schemas.ts';
+
+export function listEventSettings(db: Database, orgId: string) {
+  return queryRows<EventSettings>(
+    db,
+    `SELECT id, name, timezone, psp, psp_account_ref AS processor_account_id,
+       charge_service_fee, service_fee_cents, charge_processing_fee,
+       (processing_fee_pct * 1e6)::int AS processing_fee_ppm,
+       tax_mode, (tax_rate * 1e6)::int AS tax_rate_ppm,
+       accept_promos, refund_needs_approval, auto_checkin,
+       archived_at IS NOT NULL AS is_archived, ticket_type_count, sold_count
+     FROM events, LATERAL (
+       SELECT count(*) FILTER (WHERE active) AS ticket_type_count,
+         coalesce(sum(sold), 0) AS sold_count
+       FROM ticket_types WHERE event_id = events.id
+     ) AS counts
+     WHERE org_id = $1
+     ORDER BY is_archived, created_at, id`,
+    [orgId],
+  );
+}
+
+function listEventValues(event: EventInput) {
+  return [
+    event.processorAccountId,
+    event.name,
+    event.timezone,
+    event.chargeServiceFee,
+    event.serviceFeeCents,
+    event.chargeProcessingFee,
+    event.processingFeePpm,
+    event.taxMode,
+    event.taxRatePpm,
+    event.acceptPromos,
+    event.refundNeedsApproval,
+    event.autoCheckin,
+  ];
+}
+
+/** Returns undefined when the processor account is not the organization's. */
+export function insertEvent(db: Transaction, orgId: string, event: EventInput) {
+  return queryOptionalRow<{id: string}>(
+    db,
+    `INSERT INTO events (
+       org_id, psp, psp_account_ref, name, timezone, charge_service_fee, service_fee_cents,
+       charge_processing_fee, processing_fee_pct, tax_mode, tax_rate, accept_promos,
+       refund_needs_approval, auto_checkin
+     )
+     SELECT org_id, psp, id, $3, $4, $5, $6, $7, $8 / 1e6, $9, $10 / 1e6, $11, $12, $13
+     FROM processor_accounts WHERE org_id = $1 AND id = $2
+     FOR KEY SHARE
+     RETURNING id`,
+    [orgId, ...listEventValues(event)],
+  );
+}
+
+/** Returns undefined when the processor account is not the organization's. */
+export function updateEvent(
+  db: Transaction,
+  eventId: string,
+  event: EventInput,
+) {
+  return queryOptionalRow<{id: string}>(
+    db,
+    `UPDATE events SET psp = account.psp, psp_account_ref = account.id,
+       name = $3, timezone = $4, charge_service_fee = $5, service_fee_cents = $6,
+       charge_processing_fee = $7, processing_fee_pct = $8 / 1e6,
+       tax_mode = $9, tax_rate = $10 / 1e6, accept_promos = $11,
+       refund_needs_approval = $12, auto_checkin = $13
+     FROM processor_accounts AS account
+     WHERE events.id = $1 AND account.id = $2 AND account.org_id = events.org_id
+     RETURNING events.id`,
+    [eventId, ...listEventValues(event)],
+  );
+}
+
+export function updateEventArchived(
+  db: Transaction,
+  eventId: string,
+  isArchived: boolean,
+) {
+  return queryRow<{eventId: string; name: string}>(
+    db,
+    `UPDATE events SET archived_at = CASE WHEN $2 THEN coalesce(archived_at, now()) END
+     WHERE id = $1
+     RETURNING id AS event_id, name`,
+    [eventId, isArchived],
+  );
+}
+
+export async function isKnownToDatabase(db: Database, timezone: string) {
+  const rowCount = await executeStatement(
+    db,
+    'SELECT FROM pg_timezone_names WHERE name = $1',
+    [timezone],
+  );
+  return rowCount > 0;
+}

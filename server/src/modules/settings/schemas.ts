@@ -1,0 +1,27 @@
+import {Type} from 'typebox';
+import {Id, Input, NoContent} from '../../http/schemaTypes.ts';
+
+export const CREATED_RESPONSE = {201: Type.Object({id: Id})};
+export const EMPTY_RESPONSE = {204: NoContent};
+
+export const ArchiveStateSchema = Input(
+  {isArchived: Type.Boolean()},
+  'ArchiveState',
+);
+
+export const HttpsUrl = Type.String({
+  format: 'uri',
+  pattern: '^https://[^/@?#]+([/?#]|$)',
+  maxLength: 2000,
+  transform: ['trim'],
+});
+
+export const LocalDateTime = Type.String({
+  pattern: '^2\\d{3}-\\d{2}-\\d{2}T\\d{2}:\\d{2}$',
+  description: "Wall-clock time in the event's time zone: 2027-07-10T18:30.",
+});
+
+export const TicketTypeIds = Type.Array(Id, {
+  maxItems: 5000,
+  uniqueItems: true,
+});
