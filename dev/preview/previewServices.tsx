@@ -36,7 +36,10 @@ export function createPreviewServices(
     appVersion: version,
     scanner: {...services.scanner, View: ScannerView},
     CardEntryView: CardEntryFrame,
-    crashReporter: {...services.crashReporter, recordError: reportError},
+    crashReporter: {
+      ...services.crashReporter,
+      recordError: error => reportError(error),
+    },
     tokenStorage: {
       getToken: async () => localStorage.getItem(TOKEN_KEY),
       setToken: async token => localStorage.setItem(TOKEN_KEY, token),

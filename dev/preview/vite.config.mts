@@ -14,6 +14,7 @@ export function createApiProxy(serverUrl: string) {
   return {
     '/api': {
       target: serverUrl,
+      changeOrigin: true,
       rewrite: (path: string) => path.replace(/^\/api/, ''),
     },
   };

@@ -1,8 +1,14 @@
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
+import {useReduceMotion} from '../hooks/useReduceMotion';
 import {createStyles, radii, sizes, spacing} from '../styles';
 import type {SelectionProps} from './SegmentedControl';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+const CHIP_HEIGHT = 38;
+/** The row scrolls the selected chip this far from its edge, so that the previous one shows too. */
+const SELECTED_CHIP_INSET = 120;
 
 /** A single-choice row that scrolls edge to edge and supplies its own screen padding. */
 export function ChipRow<Value>({
@@ -12,8 +18,24 @@ export function ChipRow<Value>({
   onChange,
 }: SelectionProps<Value>) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const [chipOffsets, setChipOffsets] = useState<Record<number, number>>({});
+  const selectedOffset =
+    chipOffsets[options.findIndex(option => option.value === value)];
+  const animated = !useReduceMotion();
+
+  useEffect(() => {
+    if (selectedOffset !== undefined) {
+      scrollRef.current?.scrollTo({
+        x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0),
+        animated,
+      });
+    }
+  }, [animated, selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -28,6 +50,9 @@ export function ChipRow<Value>({
             key={index}
             role="radio"
             aria-checked={isSelected}
+            onLayout={({nativeEvent: {layout}}) =>
+              setChipOffsets(offsets => ({...offsets, [index]: layout.x}))
+            }
             onPress={() => onChange(option.value)}
             style={styles.touchTarget}>
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
@@ -43,8 +68,6 @@ export function ChipRow<Value>({
     </ScrollView>
   );
 }
-
-const CHIP_HEIGHT = 38;
 
 const useStyles = createStyles(({colors, tones}) => ({
   row: {

@@ -1,0 +1,48 @@
+import {fileURLToPath} from 'node:url';
+import {test as baseTest, expect} from '@playwright/test';
+import {AppDriver} from './AppDriver.ts';
+import {ServerClient} from './ServerClient.ts';
+
+const SCREENSHOT_DIRECTORY = fileURLToPath(
+  new URL('../../screenshots', import.meta.url),
+);
+
+interface Fixtures {
+  insets: {top: number; bottom: number};
+  server: ServerClient;
+  /** Also fails the test on an uncaught or reported error in the app. */
+  app: AppDriver;
+  /** Writes screenshots/<size>-<theme>/<name>.png. */
+  saveScreenshot(name: string): Promise<void>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  insets: [{top: 0, bottom: 0}, {option: true}],
+
+  server: new ServerClient(),
+
+  app: async ({page, insets}, provide) => {
+    const errors: Error[] = [];
+    page.on('pageerror', error => errors.push(error));
+    if (insets.top > 0) {
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+    }
+    await provide(new AppDriver(page));
+    expect(errors).toEqual([]);
+  },
+
+  saveScreenshot: async ({page}, provide, {project}) => {
+    const directory = `${SCREENSHOT_DIRECTORY}/${project.name}`;
+    await provide(async name => {
+      // Press feedback and images have no completion signal.
+      await page.waitForTimeout(400);
+      await page.screenshot({
+        path: `${directory}/${name}.png`,
+        animations: 'disabled',
+      });
+    });
+  },
+});
+
+export {expect};
