@@ -9,5 +9,5 @@ module.exports = {
   encodePathParams: true,
   filterEndpoints: (_name, {operation}) => !operation.tags?.includes('console'),
   // Quotes are POST requests without side effects, so they are cached as queries.
-  endpointOverrides: [{pattern: /Quote$/, type: 'query'}],
+  endpointOverrides: [{pattern: /quote/i, type: 'query'}],
 };
