@@ -5,6 +5,8 @@ import {authRoutes} from './modules/auth/routes.ts';
 import {catalogRoutes} from './modules/catalog/routes.ts';
 import {checkInRoutes} from './modules/checkIns/routes.ts';
 import {emailRoutes} from './modules/emails/routes.ts';
+import {exchangeRoutes} from './modules/exchanges/routes.ts';
+import {exportRoutes} from './modules/exports/routes.ts';
 import {healthRoutes} from './modules/health/routes.ts';
 import {importRoutes} from './modules/imports/routes.ts';
 import {lookupRoutes} from './modules/lookup/routes.ts';
@@ -13,6 +15,10 @@ import {paymentRoutes} from './modules/payments/routes.ts';
 import {pricingRoutes} from './modules/pricing/routes.ts';
 import {readerRoutes} from './modules/readers/routes.ts';
 import {eventSettingsRoutes} from './modules/settings/events/routes.ts';
+import {approvalRoutes} from './modules/refunds/approvalRoutes.ts';
+import {refundRoutes} from './modules/refunds/routes.ts';
+import {summaryRoutes} from './modules/summary/routes.ts';
+import {reportRoutes} from './modules/reports/routes.ts';
 import {voucherRoutes} from './modules/vouchers/routes.ts';
 import {registerAuthorization} from './plugins/authorization.ts';
 import {registerErrorHandling, sendProblem} from './plugins/errorHandling.ts';
@@ -35,8 +41,14 @@ const API_ROUTES = [
   checkInRoutes,
   lookupRoutes,
   voucherRoutes,
+  refundRoutes,
+  approvalRoutes,
+  exchangeRoutes,
+  summaryRoutes,
   eventSettingsRoutes,
   importRoutes,
+  exportRoutes,
+  reportRoutes,
 ];
 
 export interface HttpOptions {

@@ -1,8 +1,15 @@
 import type {TaskList} from 'graphile-worker';
 import type {Context} from '../context.ts';
 import {sendSignInCode} from '../modules/auth/signInCodes.ts';
+import {
+  commitImport,
+  expireImport,
+  validateImport,
+} from '../modules/imports/jobs.ts';
+import {expireExchange} from '../modules/exchanges/cancelExchange.ts';
 import {expireOrder} from '../modules/orders/cancelOrder.ts';
 import {reconcilePayment} from '../modules/payments/reconcilePayment.ts';
+import {reconcileRefund} from '../modules/refunds/processorCalls.ts';
 import type {JobPayloads} from './enqueueJob.ts';
 import {runMaintenance} from './maintenance.ts';
 
@@ -15,8 +22,13 @@ type JobHandlers = {
 
 /** A job can run more than once, so every handler is safe to repeat. */
 const JOB_HANDLERS: JobHandlers = {
+  validate_import: validateImport,
+  commit_import: commitImport,
+  expire_import: expireImport,
   expire_order: expireOrder,
+  expire_exchange: expireExchange,
   reconcile_payment: reconcilePayment,
+  reconcile_refund: reconcileRefund,
   send_sign_in_code: sendSignInCode,
 };
 

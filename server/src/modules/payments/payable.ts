@@ -1,5 +1,9 @@
 import type {Database, Transaction} from '../../db/query.ts';
 import {ProblemError} from '../../http/problem.ts';
+import {
+  completePaidExchange,
+  failExchange,
+} from '../exchanges/closeExchange.ts';
 import {completeSale} from '../orders/completeSale.ts';
 import {failOrder} from '../orders/failOrder.ts';
 import {lockOrder, type LockedOrder} from '../orders/queries.ts';
@@ -51,7 +55,12 @@ export async function applyPaidAmount(
   if (paidCents < payable.amountDueCents) {
     return;
   }
-  await completeSale(transaction, payable.order, operatorEmail);
+  const {order, exchangeId} = payable;
+  if (exchangeId) {
+    await completePaidExchange(transaction, order, exchangeId, operatorEmail);
+  } else {
+    await completeSale(transaction, order, operatorEmail);
+  }
 }
 
 /** Returns voucher amounts and reservations. The payable has no pending payment. */
@@ -66,5 +75,9 @@ export async function failPayable(
       orderId: payable.orderId,
     });
   }
-  await failOrder(transaction, payable.order);
+  if (payable.exchangeId) {
+    await failExchange(transaction, payable.order, payable.exchangeId);
+  } else {
+    await failOrder(transaction, payable.order);
+  }
 }

@@ -6,6 +6,7 @@ import type {
 } from '../../processors/paymentProcessor.ts';
 import {insertAuditEntry, type AuditAction} from '../audit/auditEntries.ts';
 import {addOrderSearchTerms} from '../orders/queries.ts';
+import {refundLateCharge} from '../refunds/startRefund.ts';
 import {
   applyPaidAmount,
   failPayable,
@@ -80,6 +81,7 @@ async function recordLateCharge(
   const {transaction, payment} = locked;
   await markLateCharge(transaction, payment.id, outcome);
   await auditPayment(locked, 'late_charge', outcome);
+  await refundLateCharge(transaction, payment);
 }
 
 async function recordCharge(locked: LockedPayment, outcome: SucceededOutcome) {

@@ -1,0 +1,111 @@
+import {
+  executeStatement,
+  queryRows,
+  type Database,
+  type Transaction,
+} from '../../db/query.ts';
+import type {RefundShare} from './schemas.ts';
+
+export type NewRefundPart = Pick<RefundShare, 'paymentId' | 'amountCents'>;
+
+export async function insertRefundParts(
+  transaction: Transaction,
+  refundId: string,
+  parts: NewRefundPart[],
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    `INSERT INTO refund_parts (refund_id, event_id, payment_id, amount_cents)
+     SELECT id, event_id, part.*
+     FROM refunds, unnest($2::uuid[], $3::int[]) AS part
+     WHERE id = $1`,
+    [
+      refundId,
+      parts.map(part => part.paymentId),
+      parts.map(part => part.amountCents),
+    ],
+  );
+}
+
+export async function cancelRefundParts(
+  transaction: Transaction,
+  refundId: string,
+  status: 'queued' | 'failed',
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    `UPDATE refund_parts SET status = 'cancelled' WHERE refund_id = $1 AND status = $2`,
+    [refundId, status],
+  );
+}
+
+export interface OpenCardPart {
+  id: number;
+  refundId: string;
+  requestId: string;
+  /** Null until the processor has created its refund. */
+  pspRef: string | null;
+  pspAccountRef: string;
+  paymentPspRef: string;
+  amountCents: number;
+  currency: string;
+  isFullRefund: boolean;
+}
+
+/** The parts of an approved refund that are due for a request to the processor. */
+export function listOpenCardParts(db: Database, refundId: string) {
+  return queryRows<OpenCardPart>(
+    db,
+    `SELECT part.id, refund_id, request_id, part.psp_ref, payments.psp_account_ref,
+       payments.psp_ref AS payment_psp_ref, part.amount_cents, currency,
+       part.amount_cents = payments.amount_cents AS is_full_refund
+     FROM refund_parts AS part
+     JOIN refunds ON refunds.id = refund_id
+     JOIN payments ON payments.id = payment_id
+     JOIN events ON events.id = part.event_id
+     JOIN organizations ON organizations.id = org_id
+     WHERE refund_id = $1 AND refunds.status = 'approved' AND part.status IN ('queued', 'pending')
+       AND (resend_at IS NULL OR resend_at <= now())`,
+    [refundId],
+  );
+}
+
+export interface PartResult {
+  status: 'pending' | 'succeeded' | 'failed';
+  pspRef?: string | null;
+  failureMessage?: string;
+}
+
+/** Returns false, changing nothing, when the part is already final. */
+export async function storePartResult(
+  transaction: Transaction,
+  partId: number,
+  {status, pspRef, failureMessage}: PartResult,
+): Promise<boolean> {
+  const updatedCount = await executeStatement(
+    transaction,
+    `UPDATE refund_parts
+     SET status = $2, psp_ref = coalesce($3, psp_ref), failure_message = $4,
+       succeeded_at = CASE WHEN $2 = 'succeeded' THEN now() END
+     WHERE id = $1 AND status IN ('queued', 'pending')`,
+    [partId, status, pspRef, failureMessage],
+  );
+  return updatedCount === 1;
+}
+
+/** Gives the part a new `request_id`. Returns false when another caller was first. */
+export async function postponePart(
+  transaction: Transaction,
+  {id, requestId}: OpenCardPart,
+  delaySeconds: number,
+): Promise<boolean> {
+  const updatedCount = await executeStatement(
+    transaction,
+    `UPDATE refund_parts
+     SET status = 'pending', request_id = gen_random_uuid(),
+       resend_at = now() + make_interval(secs => $3)
+     WHERE id = $1 AND request_id = $2 AND status IN ('queued', 'pending') AND psp_ref IS NULL`,
+    [id, requestId, delaySeconds],
+  );
+  return updatedCount === 1;
+}
