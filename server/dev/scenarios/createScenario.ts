@@ -37,6 +37,7 @@ export interface Login {
 }
 
 export interface ScenarioEvent extends CreatedEvent {
+  psp: ProcessorName;
   merchantName: string;
   readers: {id: string; label: string}[];
 }
@@ -88,7 +89,7 @@ async function createEvents(
       settings.credentialsKey,
     ));
     const event = await createEvent(transaction, accountId, definition);
-    createdEvents.push({...event, merchantName: name, readers});
+    createdEvents.push({...event, psp, merchantName: name, readers});
   }
   return createdEvents;
 }
