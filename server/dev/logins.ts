@@ -1,3 +1,4 @@
+import {ROLE_LABELS} from '../src/mail/formatting.ts';
 import {ROLES, type Role} from '../src/modules/auth/permissions.ts';
 import logins from './logins.json' with {type: 'json'};
 
@@ -9,14 +10,6 @@ export interface DemoLogin {
   isInBothOrganizations: boolean;
   description: string;
 }
-
-const ROLE_LABELS: Record<Role, string> = {
-  box_office: 'Box Office',
-  supervisor: 'Box Office Supervisor',
-  ticket_taker: 'Ticket Taker',
-  operations: 'Operations',
-  full_admin: 'Full Admin',
-};
 
 export const DEMO_LOGINS: DemoLogin[] = logins.map(login => {
   const role = ROLES.find(name => name === login.role);

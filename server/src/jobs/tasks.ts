@@ -1,5 +1,11 @@
 import type {TaskList} from 'graphile-worker';
 import type {Context} from '../context.ts';
+import {
+  sendInvitation,
+  sendReceipt,
+  sendVoucher,
+  sendWaiver,
+} from '../mail/mailJobs.ts';
 import {sendSignInCode} from '../modules/auth/signInCodes.ts';
 import {
   commitImport,
@@ -14,7 +20,7 @@ import type {JobPayloads} from './enqueueJob.ts';
 import {runMaintenance} from './maintenance.ts';
 
 type JobHandlers = {
-  [Name in keyof JobPayloads]?: (
+  [Name in keyof JobPayloads]: (
     context: Context,
     payload: JobPayloads[Name],
   ) => Promise<void>;
@@ -30,6 +36,10 @@ const JOB_HANDLERS: JobHandlers = {
   reconcile_payment: reconcilePayment,
   reconcile_refund: reconcileRefund,
   send_sign_in_code: sendSignInCode,
+  send_receipt: sendReceipt,
+  send_waiver: sendWaiver,
+  send_voucher: sendVoucher,
+  send_invitation: sendInvitation,
 };
 
 type JobName = keyof JobPayloads;
@@ -42,7 +52,7 @@ export async function runJob(
   payload: unknown,
 ): Promise<void> {
   // enqueueJob has checked the payload's type against the job's name.
-  await JOB_HANDLERS[name]?.(context, payload as never);
+  await JOB_HANDLERS[name](context, payload as never);
 }
 
 export function createTaskList(context: Context): TaskList {

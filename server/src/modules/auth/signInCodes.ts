@@ -7,6 +7,7 @@ import {
 } from '../../db/query.ts';
 import {consumeAttempt, type RateLimit} from '../../http/rateLimit.ts';
 import {enqueueJob} from '../../jobs/enqueueJob.ts';
+import {renderSignInCode} from '../../mail/messages/signInCode.ts';
 import {hashSecret, verifySecret} from './secretHashing.ts';
 
 const CODE_LIFETIME_MINUTES = 10;
@@ -52,8 +53,7 @@ export async function sendSignInCode(
   if (storedCount === 1) {
     await mailer.sendMail({
       to: email,
-      subject: `${code} is your Foyer sign-in code`,
-      text: `Your sign-in code is ${code}. It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
+      ...renderSignInCode(code, CODE_LIFETIME_MINUTES),
     });
   }
 }

@@ -1,0 +1,94 @@
+import type {SendMailOptions} from 'nodemailer';
+import QRCode from 'qrcode';
+import type {Ticket} from '../../modules/orders/schemas.ts';
+import type {Payment} from '../../modules/payments/schemas.ts';
+import type {Quote} from '../../modules/pricing/schemas.ts';
+import {formatEventTime, formatMoney} from '../formatting.ts';
+import type {
+  AdjustmentRow,
+  ReceiptHeaderRow,
+  ReceiptLineRow,
+} from '../queries.ts';
+import {
+  listAdjustmentRows,
+  listChargeRows,
+  listIncludedTaxRows,
+  listLineRows,
+  listPaymentRows,
+  type AmountRow,
+} from './receiptAmounts.ts';
+import {QR_SIZE_PX, renderReceiptMessage} from './receiptTemplate.ts';
+
+export interface Receipt extends ReceiptHeaderRow {
+  totals: Quote;
+  tickets: Ticket[];
+  lines: ReceiptLineRow[];
+  payments: Payment[];
+  adjustments: AdjustmentRow[];
+}
+
+/** Leaves out refunded and exchanged tickets, whose codes no longer admit anyone. */
+function listLiveTickets({tickets, number}: Receipt) {
+  const liveTickets = tickets.flatMap(({qrToken, status, ...ticket}) =>
+    qrToken && (status === 'valid' || status === 'checked_in')
+      ? [{...ticket, qrToken, isCheckedIn: status === 'checked_in'}]
+      : [],
+  );
+  return liveTickets.map((ticket, index) => ({
+    ...ticket,
+    positionLabel: `Ticket ${index + 1} of ${liveTickets.length}`,
+    contentId: `${ticket.id}@foyer`,
+    filename: `${number}-ticket-${index + 1}.png`,
+  }));
+}
+
+/** Renders one image at a time, so that a large order does not stall requests. */
+async function renderQrAttachments(
+  tickets: ReturnType<typeof listLiveTickets>,
+) {
+  const attachments = [];
+  for (const {qrToken, contentId, filename} of tickets) {
+    const content = await QRCode.toBuffer(qrToken, {width: QR_SIZE_PX * 2});
+    attachments.push({cid: contentId, filename, content});
+  }
+  return attachments;
+}
+
+export async function renderReceipt(
+  receipt: Receipt,
+): Promise<SendMailOptions> {
+  const {number, eventName, organizationName, totals, currency} = receipt;
+  const tickets = listLiveTickets(receipt);
+  const hasTickets = tickets.length > 0;
+  const contents = hasTickets
+    ? tickets.length > 1
+      ? 'tickets'
+      : 'ticket'
+    : 'receipt';
+  const formatRows = (rows: AmountRow[]) =>
+    rows.map(({label, amountCents}) => ({
+      label,
+      amount: formatMoney(amountCents, currency),
+    }));
+
+  const content = renderReceiptMessage({
+    subject: `Your ${contents} for ${eventName} (order ${number})`,
+    sender: organizationName,
+    title: `Your ${contents} for ${eventName}`,
+    caption: `Order ${number} · ${formatEventTime(receipt.paidAt, receipt.timezone)}`,
+    footer: hasTickets
+      ? 'Show the QR code at the door. Each code works once, so share it only with its holder.'
+      : 'This order has no valid tickets left.',
+    eventName,
+    tickets,
+    lines: formatRows(listLineRows(receipt.lines)),
+    charges: formatRows(listChargeRows(totals)),
+    total: formatRows([{label: 'Total', amountCents: totals.totalCents}]),
+    payments: formatRows([
+      ...listIncludedTaxRows(totals),
+      ...listPaymentRows(receipt.payments),
+    ]),
+    adjustments: formatRows(listAdjustmentRows(receipt.adjustments)),
+  });
+  return {...content, attachments: await renderQrAttachments(tickets)};
+}
