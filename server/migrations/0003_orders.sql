@@ -105,7 +105,7 @@ CREATE TABLE audit_entries (
   order_id uuid REFERENCES orders,
   created_at timestamptz NOT NULL DEFAULT now()
 );
-CREATE INDEX ON audit_entries (org_id, id);
+CREATE INDEX ON audit_entries (org_id, created_at, id);
 CREATE INDEX ON audit_entries (order_id);
 
 CREATE FUNCTION reject_change() RETURNS trigger LANGUAGE plpgsql AS $$

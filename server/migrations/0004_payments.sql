@@ -7,7 +7,7 @@ CREATE TABLE vouchers (
   status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'depleted', 'void')),
   created_at timestamptz NOT NULL DEFAULT now()
 );
-CREATE INDEX ON vouchers (org_id, created_at);
+CREATE INDEX ON vouchers (org_id, created_at, id);
 
 CREATE TABLE voucher_entries (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,

@@ -15,11 +15,19 @@ import {paymentRoutes} from './modules/payments/routes.ts';
 import {pricingRoutes} from './modules/pricing/routes.ts';
 import {readerRoutes} from './modules/readers/routes.ts';
 import {eventSettingsRoutes} from './modules/settings/events/routes.ts';
+import {guestSettingsRoutes} from './modules/settings/guests/routes.ts';
+import {passwordRoutes} from './modules/settings/password/routes.ts';
+import {processorAccountRoutes} from './modules/settings/processorAccounts/routes.ts';
+import {promoCodeSettingsRoutes} from './modules/settings/promoCodes/routes.ts';
+import {sessionSettingsRoutes} from './modules/settings/sessions/routes.ts';
+import {staffRoutes} from './modules/settings/staff/routes.ts';
+import {ticketTypeSettingsRoutes} from './modules/settings/ticketTypes/routes.ts';
 import {approvalRoutes} from './modules/refunds/approvalRoutes.ts';
 import {refundRoutes} from './modules/refunds/routes.ts';
 import {summaryRoutes} from './modules/summary/routes.ts';
 import {reportRoutes} from './modules/reports/routes.ts';
 import {voucherRoutes} from './modules/vouchers/routes.ts';
+import {registerApiReference} from './plugins/apiReference.ts';
 import {registerAuthorization} from './plugins/authorization.ts';
 import {registerErrorHandling, sendProblem} from './plugins/errorHandling.ts';
 import {registerOpenApi} from './plugins/openApi.ts';
@@ -28,6 +36,9 @@ import {registerValidation} from './plugins/validation.ts';
 
 /** Fits the largest order: 1,000 tickets, each with a holder's name and e-mail. */
 const BODY_LIMIT_BYTES = 512 * 1024;
+
+/** For receiving a request: enough for the largest import on a slow connection. */
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
 const API_ROUTES = [
   healthRoutes,
@@ -46,6 +57,13 @@ const API_ROUTES = [
   exchangeRoutes,
   summaryRoutes,
   eventSettingsRoutes,
+  guestSettingsRoutes,
+  passwordRoutes,
+  processorAccountRoutes,
+  promoCodeSettingsRoutes,
+  sessionSettingsRoutes,
+  staffRoutes,
+  ticketTypeSettingsRoutes,
   importRoutes,
   exportRoutes,
   reportRoutes,
@@ -64,6 +82,7 @@ export async function buildApp(
   const app = Fastify({
     loggerInstance: context.logger as FastifyBaseLogger,
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: trustedProxies,
     frameworkErrors: sendProblem,
   });
@@ -72,6 +91,7 @@ export async function buildApp(
   registerTimestamps(app);
   await app.register(helmet);
   await registerOpenApi(app);
+  await registerApiReference(app);
 
   await app.register(async api => {
     registerAuthorization(api, context.pool);

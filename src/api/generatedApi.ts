@@ -89,6 +89,8 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/orders`,
         params: {
           query: queryArg.query,
+          status: queryArg.status,
+          channel: queryArg.channel,
           cursor: queryArg.cursor,
         },
       }),
@@ -458,6 +460,8 @@ export type SearchOrdersApiResponse = /** status 200 Default Response */ {
 };
 export type SearchOrdersApiArg = {
   query?: string;
+  status?: OrderStatus;
+  channel?: OrderChannel;
   cursor?: string;
   eventId: string;
 };
@@ -685,6 +689,10 @@ export type ProblemCode =
   | "voucher_depleted"
   | "voucher_void"
   | "import_too_large"
+  | "already_exists"
+  | "in_use"
+  | "last_full_admin"
+  | "stock_below_sold"
   | "request_too_large"
   | "unsupported_media_type"
   | "amount_below_minimum"
@@ -699,6 +707,10 @@ export type ProblemCode =
   | "promo_used_up"
   | "reader_required"
   | "waiver_not_required"
+  | "connection_failed"
+  | "nonexistent_time"
+  | "pairing_failed"
+  | "verification_failed"
   | "too_many_attempts"
   | "internal_error"
   | "processor_unavailable"

@@ -1,6 +1,9 @@
 import {executeStatement, type Database} from '../db/query.ts';
 
 export interface JobPayloads {
+  validate_import: {importId: string};
+  commit_import: {importId: string; operatorEmail: string};
+  expire_import: {importId: string};
   expire_order: {orderId: string};
   expire_exchange: {orderId: string; exchangeId: string};
   reconcile_payment: {paymentId: string};

@@ -6,6 +6,9 @@ import type {Role} from './permissions.ts';
 const OWNER_QUERIES = {
   organizationId: `SELECT id AS org_id, 'UTC' AS timezone FROM organizations WHERE id = $2`,
   eventId: 'SELECT org_id, timezone FROM events WHERE id = $2',
+  importId: `SELECT org_id, timezone FROM imports
+    JOIN events ON events.id = imports.event_id WHERE imports.id = $2`,
+  voucherId: `SELECT org_id, 'UTC' AS timezone FROM vouchers WHERE id = $2`,
   orderId: `SELECT org_id, timezone FROM orders
     JOIN events ON events.id = orders.event_id WHERE orders.id = $2`,
   ticketId: `SELECT org_id, timezone FROM tickets

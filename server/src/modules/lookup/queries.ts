@@ -1,6 +1,6 @@
 import {queryRowsUnprepared, type Database} from '../../db/query.ts';
 import {createPage, PAGE_SIZE} from '../../http/pagination.ts';
-import type {OrderListItem, TicketListItem} from './schemas.ts';
+import type {OrderListItem, OrderSearch, TicketListItem} from './schemas.ts';
 
 // These queries are planned per call: a rare word is best found through the
 // search index, and a common one by reading the newest orders.
@@ -9,7 +9,7 @@ import type {OrderListItem, TicketListItem} from './schemas.ts';
 export async function searchOrders(
   db: Database,
   eventId: string,
-  {query = '', cursor}: {query?: string; cursor?: string},
+  {query = '', status, channel, cursor}: OrderSearch,
 ) {
   const rows = await queryRowsUnprepared<
     OrderListItem & {sequenceNumber: number}
@@ -29,9 +29,11 @@ export async function searchOrders(
      WHERE event_id = $1
        AND ($2 = '' OR search_vector @@ build_search_query($2))
        AND ($3::bigint IS NULL OR sequence_number < $3)
+       AND ($5::text IS NULL OR status = $5)
+       AND ($6::text IS NULL OR channel = $6)
      ORDER BY sequence_number DESC
      LIMIT $4`,
-    [eventId, query, cursor, PAGE_SIZE + 1],
+    [eventId, query, cursor, PAGE_SIZE + 1, status, channel],
   );
   return createPage(rows, row => row.sequenceNumber);
 }

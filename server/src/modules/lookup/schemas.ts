@@ -11,8 +11,11 @@ const MAX_QUERY_LENGTH = 254;
 
 export const OrderSearchSchema = Type.Object({
   query: Type.Optional(Text(0, MAX_QUERY_LENGTH)),
+  status: Type.Optional(OrderStatusSchema),
+  channel: Type.Optional(OrderChannelSchema),
   cursor: Type.Optional(IntegerCursor),
 });
+export type OrderSearch = Static<typeof OrderSearchSchema>;
 
 export const TicketSearchSchema = Type.Object({
   query: Text(1, MAX_QUERY_LENGTH),
