@@ -1,7 +1,7 @@
 import {parseArgs} from 'node:util';
 import closeWithGrace from 'close-with-grace';
+import {exitOnStartupError} from '../src/startupError.ts';
 import {DEMO_LOGINS} from './logins.ts';
-import {SetupError} from './setupError.ts';
 import {startDevServer} from './startDevServer.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -11,14 +11,6 @@ function formatLogins(): string[] {
     ({email, password, description}) =>
       `  ${email.padEnd(26)}${password.padEnd(24)}${description}`,
   );
-}
-
-function exitOnSetupError(error: unknown): never {
-  if (error instanceof SetupError) {
-    console.error(error.message);
-    process.exit(1);
-  }
-  throw error;
 }
 
 const {values: flags} = parseArgs({options: {'no-seed': {type: 'boolean'}}});
@@ -33,7 +25,7 @@ closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS}, async ({err}) => {
   await (await startup).close();
 });
 
-const {url} = await startup.catch(exitOnSetupError);
+const {url} = await startup.catch(exitOnStartupError);
 console.log(
   [
     `Foyer API      ${url}`,

@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import {loadConfig, type Config} from '../src/config.ts';
+import {loadConfig} from '../src/config.ts';
 import {migrateDatabase} from '../src/db/migrate.ts';
 import {createContext, startServer, type RunningServer} from '../src/server.ts';
 import {serveDevConsole} from './console/serveDevConsole.ts';
@@ -11,9 +11,8 @@ import {
 import {startInbox} from './inbox/startInbox.ts';
 import {createDevProcessor} from './processors/createDevProcessor.ts';
 import {startFakeProcessors} from './processors/startFakeProcessors.ts';
-import {restoreMerchants} from './scenarios/merchants.ts';
+import {restoreMerchants} from './scenarios/restoreMerchants.ts';
 import {seedEmptyDatabase} from './seed/seedDatabase.ts';
-import {SetupError} from './setupError.ts';
 
 /** Fixed, so that stored credentials survive a restart. It protects only fake ones. */
 const CREDENTIALS_KEY = Buffer.alloc(32, 'foyer-dev').toString('base64');
@@ -27,14 +26,6 @@ const CORS_OPTIONS = {
   exposedHeaders: ['retry-after'],
   maxAge: 600,
 };
-
-function describeListenError(error: NodeJS.ErrnoException, config: Config) {
-  return error.code === 'EADDRINUSE'
-    ? new SetupError(
-        `Port ${config.PORT} is in use. Stop the process that holds it, or set PORT to another.`,
-      )
-    : error;
-}
 
 /** Starts the production server with a loopback inbox, fake processors and the /dev routes. */
 export async function startDevServer(
@@ -71,8 +62,6 @@ export async function startDevServer(
     await app.register(cors, CORS_OPTIONS);
     await app.register(devRoutes, {prefix: '/dev', context, inbox});
     await serveDevConsole(app);
-  }).catch(error => {
-    throw describeListenError(error, config);
   });
   return {
     url: server.url,

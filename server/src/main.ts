@@ -1,16 +1,31 @@
+import {fileURLToPath} from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import {loadConfig} from './config.ts';
+import {serveConsole} from './console/serveConsole.ts';
+import {assertDatabaseMigrated} from './db/startupChecks.ts';
 import {createProcessor} from './processors/createProcessor.ts';
+import {readEnvironment} from './readEnvironment.ts';
 import {createContext, startServer} from './server.ts';
+import {exitOnStartupError} from './startupError.ts';
 
 /** Longer than any request or processor call. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
-const config = loadConfig(process.env);
-const context = createContext(config, createProcessor);
-const server = await startServer(config, context);
+/** The build writes the console beside this file. */
+const CONSOLE_DIRECTORY = fileURLToPath(new URL('admin', import.meta.url));
 
-closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS}, async ({err, signal}) => {
-  context.logger[err ? 'error' : 'info']({err, signal}, 'shutting down');
-  await server.close();
-});
+async function runServer(): Promise<void> {
+  const config = loadConfig(readEnvironment());
+  const context = createContext(config, createProcessor);
+  await assertDatabaseMigrated(context.pool);
+  const server = await startServer(config, context, app =>
+    serveConsole(app, CONSOLE_DIRECTORY),
+  );
+
+  closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS}, async ({err, signal}) => {
+    context.logger[err ? 'error' : 'info']({err, signal}, 'shutting down');
+    await server.close();
+  });
+}
+
+await runServer().catch(exitOnStartupError);

@@ -10,6 +10,7 @@ import {
   createProcessorRegistry,
   type ProcessorFactory,
 } from './processors/processorRegistry.ts';
+import {StartupError} from './startupError.ts';
 
 /** Processors ask for at most about one status request a second per payment. */
 const PROCESSOR_POLL_INTERVAL_MS = 700;
@@ -47,6 +48,20 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+async function listen(app: FastifyInstance, {HOST, PORT}: Config) {
+  await app.ready();
+  try {
+    return await app.listen({host: HOST, port: PORT});
+  } catch (error) {
+    const {code, message} = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      code === 'EADDRINUSE'
+        ? `Port ${PORT} is in use. Stop the process that holds it, or set PORT to another.`
+        : `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${message}.`,
+    );
+  }
+}
+
 /** Starts the API and the job worker. `extendApp` runs before the server listens. */
 export async function startServer(
   config: Config,
@@ -56,7 +71,7 @@ export async function startServer(
   const app = await buildApp(context, {trustedProxies: config.TRUSTED_PROXIES});
   await extendApp?.(app);
   const worker = await startWorker(context);
-  const url = await app.listen({host: config.HOST, port: config.PORT});
+  const url = await listen(app, config);
   return {
     url,
     async close() {

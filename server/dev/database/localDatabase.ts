@@ -3,7 +3,7 @@ import {userInfo} from 'node:os';
 import {fileURLToPath} from 'node:url';
 import dotenv from 'dotenv';
 import pg from 'pg';
-import {SetupError} from '../setupError.ts';
+import {StartupError} from '../../src/startupError.ts';
 
 /** Where libpq builds look for the server's socket: Linux distributions, then macOS. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
@@ -45,9 +45,9 @@ function quoteDatabaseName(databaseUrl: string): string {
   return pg.escapeIdentifier(decodeURIComponent(pathname.slice(1)));
 }
 
-function createSetupError(cause: unknown): Error {
+function createStartupError(cause: unknown): Error {
   const {message, code} = cause as NodeJS.ErrnoException;
-  return new SetupError(
+  return new StartupError(
     `Cannot use PostgreSQL (${message || code}). Start PostgreSQL 15 or later and set DATABASE_URL, ` +
       'in the environment or in .env, to a role that may create databases: ' +
       'postgres://user:password@localhost:5432/foyer_dev',
@@ -60,7 +60,7 @@ async function executeOnServer(databaseUrl: string, statement: string) {
     await client.connect();
     await client.query(statement);
   } catch (error) {
-    throw createSetupError(error);
+    throw createStartupError(error);
   } finally {
     await client.end();
   }
@@ -89,7 +89,7 @@ export async function createDatabaseIfMissing(databaseUrl: string) {
     await client.connect();
   } catch (error) {
     if ((error as pg.DatabaseError).code !== UNKNOWN_DATABASE_SQLSTATE) {
-      throw createSetupError(error);
+      throw createStartupError(error);
     }
     await createDatabase(databaseUrl);
   } finally {

@@ -4,7 +4,8 @@ import {runner} from 'node-pg-migrate';
 import type {Logger} from 'pino';
 import {createWorkerLogger} from '../jobs/workerLogger.ts';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(
+/** src/db and dist/db are equally deep, so the build finds the same directory. */
+export const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
 );
 

@@ -9,6 +9,8 @@ export type ProcessorFactory = (
 
 export interface ProcessorRegistry {
   getProcessor(db: Database, accountId: string): Promise<PaymentProcessor>;
+  /** For credentials that are not stored yet. */
+  createProcessor: ProcessorFactory;
 }
 
 /**
@@ -21,6 +23,7 @@ export function createProcessorRegistry(
 ): ProcessorRegistry {
   const processorsByCredentials = new Map<string, PaymentProcessor>();
   return {
+    createProcessor,
     async getProcessor(db, accountId) {
       const {encryptedCredentials} = await queryRow<{
         encryptedCredentials: string;

@@ -7,6 +7,16 @@ export function isProblem(error: unknown): error is Problem {
 }
 
 const MESSAGES: Partial<Record<Problem['code'], string>> = {
+  already_exists: 'This is already taken.',
+  connection_failed:
+    'The processor didn’t accept these credentials, or didn’t answer. Your current ones are unchanged.',
+  in_use: 'This appears in past orders or payments, so it can’t be deleted.',
+  last_full_admin:
+    'An organization needs a Full Admin. Give someone else that role first.',
+  nonexistent_time:
+    'The clocks skip this time in the event’s time zone. Choose another.',
+  stock_below_sold: 'More tickets than this are already sold.',
+  verification_failed: 'This isn’t right. Check it and try again.',
   internal_error: 'Something went wrong on the server. Try again.',
   invalid_request: 'This value isn’t accepted. Check it and try again.',
   not_found: 'This no longer exists, or you no longer have access to it.',

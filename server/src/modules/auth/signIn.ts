@@ -35,7 +35,8 @@ export async function verifyPassword(
   return user?.id;
 }
 
-function verifyCredentials(
+/** Returns the user's id, or undefined when the credentials are not accepted. */
+export function verifyCredentials(
   db: Database,
   {email, password, signInCode}: SignInRequest,
 ): Promise<string | undefined> {

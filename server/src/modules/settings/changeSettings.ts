@@ -1,23 +1,20 @@
-import type pg from 'pg';
+import pg from 'pg';
 import {runTransaction, type Transaction} from '../../db/query.ts';
 import {ProblemError} from '../../http/problem.ts';
 import {insertAuditEntry, type AuditPayload} from '../audit/auditEntries.ts';
 import type {Actor} from '../auth/actor.ts';
 
-type Subject =
-  | 'event'
-  | 'ticket_type'
-  | 'guest'
-  | 'session'
-  | 'promo_code'
-  | 'staff_member'
-  | 'processor_account'
-  | 'reader'
-  | 'password';
+type Edit = 'created' | 'updated' | 'deleted';
+type Archival = 'archived' | 'restored';
 
-type Verb = 'created' | 'updated' | 'archived' | 'restored' | 'deleted';
-
-export type SettingsChange = `${Subject}_${Verb}`;
+export type SettingsChange =
+  | `event_${'created' | 'updated' | Archival}`
+  | `${'ticket_type' | 'promo_code'}_${Edit | Archival}`
+  | `${'guest' | 'session' | 'processor_account'}_${Edit}`
+  | `staff_member_${'invited' | 'updated' | 'removed'}`
+  | 'organization_created'
+  | 'password_updated'
+  | 'reader_paired';
 
 /**
  * Runs `operation` and writes its audit entry in one transaction. The object
@@ -57,4 +54,20 @@ export function requireFound<Row>(row: Row | undefined, field: string): Row {
     throw new ProblemError('not_found', `${field} was not found.`, {field});
   }
   return row;
+}
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+/** For `.catch` on a DELETE: foreign keys decide what has been used and must stay. */
+export function rejectIfReferenced(error: unknown): never {
+  if (
+    error instanceof pg.DatabaseError &&
+    error.code === FOREIGN_KEY_VIOLATION
+  ) {
+    throw new ProblemError(
+      'in_use',
+      `The resource cannot be deleted, because ${error.table} refer to it.`,
+    );
+  }
+  throw error;
 }

@@ -1,5 +1,5 @@
 import {Type} from 'typebox';
-import {Id, Input, NoContent} from '../../http/schemaTypes.ts';
+import {Id, Input, NoContent, Nullable} from '../../http/schemaTypes.ts';
 
 export const CREATED_RESPONSE = {201: Type.Object({id: Id})};
 export const EMPTY_RESPONSE = {204: NoContent};
@@ -25,3 +25,11 @@ export const TicketTypeIds = Type.Array(Id, {
   maxItems: 5000,
   uniqueItems: true,
 });
+
+export const OptionalCount = Nullable(
+  Type.Integer({
+    minimum: 0,
+    maximum: 10_000_000,
+    description: 'Null: unlimited.',
+  }),
+);

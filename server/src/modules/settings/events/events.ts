@@ -6,6 +6,8 @@ import {changeSettings, requireFound} from '../changeSettings.ts';
 import {
   insertEvent,
   isKnownToDatabase,
+  lockEvent,
+  moveToTimezone,
   updateEvent,
   updateEventArchived,
 } from './queries.ts';
@@ -49,6 +51,10 @@ export async function editEvent(
 ) {
   await assertTimezone(pool, input.timezone);
   await changeSettings(pool, actor, 'event_updated', async transaction => {
+    const {timezone} = await lockEvent(transaction, eventId);
+    if (timezone !== input.timezone) {
+      await moveToTimezone(transaction, eventId, timezone, input.timezone);
+    }
     const event = await updateEvent(transaction, eventId, input);
     return {eventId: requireFound(event, 'processorAccountId').id, ...input};
   });

@@ -82,6 +82,35 @@ export function updateEvent(
   );
 }
 
+/** Serializes changes to one event's settings. It does not block sales. */
+export function lockEvent(db: Transaction, eventId: string) {
+  return queryRow<{timezone: string}>(
+    db,
+    'SELECT timezone FROM events WHERE id = $1 FOR NO KEY UPDATE',
+    [eventId],
+  );
+}
+
+/** Keeps the wall-clock times that were typed for sessions and promo codes. */
+export async function moveToTimezone(
+  db: Transaction,
+  eventId: string,
+  oldTimezone: string,
+  newTimezone: string,
+): Promise<void> {
+  await executeStatement(
+    db,
+    `WITH moved_sessions AS (
+       UPDATE sessions SET starts_at = starts_at AT TIME ZONE $2 AT TIME ZONE $3,
+         ends_at = (starts_at AT TIME ZONE $2 AT TIME ZONE $3) + (ends_at - starts_at)
+       WHERE event_id = $1
+     )
+     UPDATE promo_codes SET expires_at = expires_at AT TIME ZONE $2 AT TIME ZONE $3
+     WHERE event_id = $1 AND expires_at IS NOT NULL`,
+    [eventId, oldTimezone, newTimezone],
+  );
+}
+
 export function updateEventArchived(
   db: Transaction,
   eventId: string,
