@@ -35,6 +35,12 @@ const MESSAGES: Record<ProblemCode, string | ((problem: Problem) => string)> = {
   payment_in_progress: 'A payment for this order is still in progress.',
   payment_not_confirmable: 'This payment has ended. Start a new one.',
   reader_busy: 'This reader is taking another payment. Wait or choose another.',
+  exchange_pending:
+    'An exchange on this order isn’t paid yet. Finish or cancel it first.',
+  nothing_to_refund: 'Nothing is left to refund on this order.',
+  refund_already_decided: 'Someone has already decided this refund.',
+  refund_limit_exceeded: 'This is more than the order can still refund.',
+  refund_pending: 'This ticket is in a refund that isn’t finished yet.',
   ticket_not_checked_in: 'This ticket isn’t checked in.',
   ticket_not_valid: 'This ticket was refunded or exchanged.',
   voucher_depleted: 'This voucher has no balance left.',
