@@ -1,3 +1,4 @@
+import {pageRoutes} from '../page/pageRoutes.ts';
 import {portraitRoutes} from '../seed/portraits.ts';
 import type {DevRoutes} from './devPlugin.ts';
 import {inboxRoutes} from './inboxRoutes.ts';
@@ -6,6 +7,7 @@ import {merchantRoutes} from './merchantRoutes.ts';
 import {scenarioRoutes} from './scenarioRoutes.ts';
 
 const DEV_ROUTES = [
+  pageRoutes,
   scenarioRoutes,
   merchantRoutes,
   inboxRoutes,

@@ -25,7 +25,7 @@ const RefundParams = Type.Object({
   action: Enum(['succeed', 'fail']),
 });
 
-export function describeMerchant(merchant: FakeMerchant) {
+function describeMerchant(merchant: FakeMerchant) {
   return {
     name: merchant.name,
     credentials: merchant.credentials,

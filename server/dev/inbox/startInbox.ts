@@ -10,7 +10,6 @@ export interface InboxMessage {
   id: string;
   /** The envelope's recipients. */
   to: string[];
-  from: string;
   subject: string;
   text: string;
   /** Inline images are embedded as data URLs. */
@@ -33,7 +32,6 @@ function buildMessage(
   return {
     id: randomUUID(),
     to: envelope.rcptTo.map(({address}) => address),
-    from: mail.from?.value[0]?.name ?? '',
     subject: mail.subject ?? '',
     text: mail.text ?? '',
     html: mail.html || '',

@@ -9,11 +9,13 @@ import {checkInOrder, sellTickets} from './counter.ts';
 import {createCustomer} from './customers.ts';
 import {getDemoTime, getTimeOfDay} from './demoDay.ts';
 import {createDemoOrganizations, type GetCounter} from './demoOrganizations.ts';
+import {planRefundsAndExchanges} from './refundsAndExchanges.ts';
 import {SALES_BY_EVENT} from './salesPlan.ts';
 import {playTimeline, type Step} from './timeline.ts';
 import {issueDemoVouchers} from './vouchers.ts';
 
 const DOORS_OPEN_TIME = '08:30';
+const LATEST_CUSTOMER_INDEX = 300;
 const CHECK_IN_DELAY_SECONDS = 150;
 
 /** Its multiples, modulo 1, cover the range from 0 to 1 evenly and in no visible order. */
@@ -74,12 +76,13 @@ function planDay(
       run: () => issueDemoVouchers(getCounter(CONVENTION_NAME, 'full_admin')),
     },
     ...planSales(getCounter, doorsOpenAt, subMinutes(now, 6)),
+    ...planRefundsAndExchanges(getCounter, now),
     {time: subMinutes(now, 3), run: () => discardJobs(context)},
     {
       // The latest sale keeps its jobs, so the inbox starts with a receipt and a waiver.
       time: subMinutes(now, 2),
       run: () =>
-        sellTickets(counter, createCustomer(323), {
+        sellTickets(counter, createCustomer(LATEST_CUSTOMER_INDEX), {
           quantities: {'Three-Day Pass': 2, 'Stunt Workshop': 1},
           promoCode: 'FAN10',
         }),
