@@ -52,6 +52,21 @@ describe('offline', () => {
     expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
   });
 
+  it('repeats a request that keeps failing only after a health check', async () => {
+    fakeApi.setResponse('GET /health', 'timeout');
+    fakeApi.setResponse(GUESTS, 'disconnect');
+    await renderApp();
+    await screen.findByText('Weekend Pass');
+    fireEvent.press(screen.getByText('Guests'));
+    await screen.findByText(OFFLINE_BANNER);
+
+    fireEvent.press(screen.getByText('Schedule'));
+    await screen.findByText('Opening Ceremony');
+
+    expect(screen.getByText(OFFLINE_BANNER)).toBeVisible();
+    expect(fakeApi.listRequests(GUESTS)).toHaveLength(1);
+  });
+
   it('shows the banner after a request has waited 15 seconds', async () => {
     fakeApi.setResponse('GET /health', 'timeout');
     fakeApi.setResponse(GUESTS, 'timeout');

@@ -10,7 +10,10 @@ import {Text} from './Text';
 export function OfflineBanner() {
   const styles = useStyles();
   const {colors} = useTheme();
-  const [checkHealth] = useLazyGetHealthQuery();
+  const [checkHealth] = useLazyGetHealthQuery({
+    refetchOnFocus: false,
+    refetchOnReconnect: false,
+  });
   const isOffline = useIsOffline();
 
   if (!isOffline) {

@@ -1,3 +1,3 @@
 import {generatedApi} from '../../api/generatedApi';
 
-export const {useGetHealthQuery, useLazyGetHealthQuery} = generatedApi;
+export const {useLazyGetHealthQuery} = generatedApi;

@@ -1,17 +1,20 @@
 import {
   createSlice,
-  isFulfilled,
   isRejectedWithValue,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import {isConnectionError} from '../../api/apiError';
+import {generatedApi} from '../../api/generatedApi';
 
 export const connectionSlice = createSlice({
   name: 'connection',
   initialState: {
     /** What the operating system reports. */
     isNetworkConnected: true,
-    /** Whether the most recent request got an answer. */
+    /**
+     * Cleared by any unanswered request and set only by a health check. If other
+     * responses set it, one failing route would cause an endless series of refetches.
+     */
     isServerReachable: true,
   },
   reducers: {
@@ -21,20 +24,20 @@ export const connectionSlice = createSlice({
   },
   extraReducers: builder => {
     builder
-      .addMatcher(isFulfilled, state => {
+      .addMatcher(generatedApi.endpoints.getHealth.matchFulfilled, state => {
         state.isServerReachable = true;
       })
       .addMatcher(isRejectedWithValue, (state, {payload: error}) => {
-        state.isServerReachable = !isConnectionError(error);
+        if (isConnectionError(error)) {
+          state.isServerReachable = false;
+        }
       });
   },
   selectors: {
     selectIsOffline: state =>
       !state.isNetworkConnected || !state.isServerReachable,
-    selectIsNetworkConnected: state => state.isNetworkConnected,
   },
 });
 
 export const {networkChanged} = connectionSlice.actions;
-export const {selectIsOffline, selectIsNetworkConnected} =
-  connectionSlice.selectors;
+export const {selectIsOffline} = connectionSlice.selectors;
