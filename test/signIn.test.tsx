@@ -121,7 +121,7 @@ describe('sign-out', () => {
     await pressSignOut();
 
     expect(
-      screen.getByText(/clears the cart, which holds 1 ticket/),
+      screen.getByText('Signing out clears the cart (1 ticket).'),
     ).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import Dialog from 'react-native-dialog';
-import {createStyles, radii, spacing} from '../styles';
+import {createStyles, radii, spacing, withAlpha} from '../styles';
 import {Button} from './Button';
 import {Text} from './Text';
 
@@ -77,7 +77,8 @@ const useStyles = createStyles(({colors}) => ({
     padding: 0,
     borderRadius: radii.sheet,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: withAlpha(colors.text, 0.2),
+    boxShadow: `0 12px 40px 8px ${colors.shadow}`,
     backgroundColor: colors.surface,
   },
   background: {backgroundColor: colors.surface},

@@ -1,9 +1,13 @@
+import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {spacing, type Tone} from '../styles';
 import {Button} from './Button';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
 import {Text} from './Text';
+
+/** Below this height, as with the keyboard open, the icon gives way to the text and action. */
+const MIN_HEIGHT_WITH_ICON = 290;
 
 interface Props {
   icon: IconName;
@@ -15,11 +19,15 @@ interface Props {
 }
 
 export function EmptyState({icon, title, message, tone, action}: Props) {
+  const [isIconVisible, setIsIconVisible] = useState(true);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      onLayout={({nativeEvent: {layout}}) =>
+        setIsIconVisible(layout.height >= MIN_HEIGHT_WITH_ICON)
+      }
       contentContainerStyle={styles.content}>
-      <IconTile icon={icon} tone={tone} size={84} />
+      {isIconVisible && <IconTile icon={icon} tone={tone} size={84} />}
       <Text role="heading" variant="subheading" isCentered style={styles.title}>
         {title}
       </Text>
@@ -37,7 +45,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.md,
   },
   title: {marginTop: spacing.sm},
   message: {maxWidth: 340, width: '100%'},

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {useTheme, type Tone} from '../styles';
+import {useTheme, withAlpha, type Tone} from '../styles';
 import {Icon, type IconName} from './Icon';
 
 interface Props {
@@ -9,7 +9,7 @@ interface Props {
 }
 
 export function IconTile({icon, tone = 'accent', size = 40}: Props) {
-  const {solid, fill} = useTheme().tones[tone];
+  const {solid} = useTheme().tones[tone];
   return (
     <View
       style={[
@@ -18,7 +18,7 @@ export function IconTile({icon, tone = 'accent', size = 40}: Props) {
           width: size,
           height: size,
           borderRadius: size * 0.28,
-          backgroundColor: fill,
+          backgroundColor: withAlpha(solid, 0.12),
         },
       ]}>
       <Icon name={icon} size={size / 2} color={solid} />

@@ -23,14 +23,17 @@ export function NavigationCard({icon, title, subtitle, ...cardProps}: Props) {
       {...cardProps}
       aria-label={`${title}, ${subtitle}`}
       aria-selected={isSelected}
-      style={styles.card}>
+      style={[styles.card, isDisabled && styles.disabledCard]}>
       <IconTile
         icon={icon}
         tone={isDisabled ? 'neutral' : 'accent'}
         size={56}
       />
       <View style={styles.text}>
-        <Text variant="button" numberOfLines={3}>
+        <Text
+          variant="button"
+          color={isDisabled ? 'textSecondary' : 'text'}
+          numberOfLines={3}>
           {title}
         </Text>
         <Text variant="caption">{subtitle}</Text>
@@ -43,5 +46,7 @@ export function NavigationCard({icon, title, subtitle, ...cardProps}: Props) {
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  // Greyed by color instead of opacity, because the subtitle explains why it is disabled.
+  disabledCard: {opacity: 1, backgroundColor: 'transparent'},
   text: {flex: 1, gap: 2},
 });

@@ -21,7 +21,12 @@ export function ValueRow({label, value, valueColor, isTotal}: Props) {
         style={styles.label}>
         {label}
       </Text>
-      <Text variant={variant} color={valueColor} isNumeric style={styles.value}>
+      <Text
+        variant={variant}
+        color={valueColor}
+        // Tabular figures also widen hyphens, which suits amounts only.
+        isNumeric={!/[a-z]/.test(value)}
+        style={styles.value}>
         {value}
       </Text>
     </View>
@@ -29,7 +34,7 @@ export function ValueRow({label, value, valueColor, isTotal}: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.md},
-  label: {flex: 1},
-  value: {maxWidth: '70%', textAlign: 'right'},
+  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
+  label: {flexShrink: 1},
+  value: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
 });

@@ -49,16 +49,14 @@ function VisibleBar({
             {ticketCount}
           </Text>
         </View>
-        <Text
-          variant="button"
-          color="onAccentFill"
-          numberOfLines={1}
-          style={styles.label}>
-          Checkout
-        </Text>
-        <Text variant="button" color="onAccentFill" isNumeric>
-          {subtotal}
-        </Text>
+        <View style={styles.texts}>
+          <Text variant="button" color="onAccentFill">
+            Checkout
+          </Text>
+          <Text variant="button" color="onAccentFill" isNumeric>
+            {subtotal}
+          </Text>
+        </View>
         <Icon name="chevron-right" size={24} color={colors.onAccentFill} />
       </Touchable>
     </Animated.View>
@@ -94,5 +92,12 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: radii.badge + 2,
     backgroundColor: withAlpha(colors.black, 0.2),
   },
-  label: {flex: 1, marginLeft: spacing.sm},
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginLeft: spacing.sm,
+  },
 }));

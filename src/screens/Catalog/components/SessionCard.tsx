@@ -10,6 +10,8 @@ import {formatEventTime} from '../../../utils/eventTime';
 import {formatCount} from '../../../utils/text';
 
 const TIME_COLUMN_WIDTH = 72;
+/** Above this text size the times move from their column to a line above the title. */
+const MAX_COLUMN_FONT_SCALE = 1.3;
 
 interface Props {
   session: Session;
@@ -23,6 +25,7 @@ export const SessionCard = memo(function SessionCardView({
   onPress,
 }: Props) {
   const {fontScale} = useWindowDimensions();
+  const isStacked = fontScale > MAX_COLUMN_FONT_SCALE;
   const startTime = formatEventTime(session.startsAt);
   const endTime = formatEventTime(session.endsAt);
   const ticketTypes = formatCount(session.ticketTypeIds.length, 'ticket type');
@@ -33,11 +36,18 @@ export const SessionCard = memo(function SessionCardView({
       isSelected={isRunning}
       onPress={() => onPress(session)}
       style={styles.card}>
-      <View style={{width: TIME_COLUMN_WIDTH * Math.min(fontScale, 1.4)}}>
-        <Text variant="control">{startTime}</Text>
-        <Text variant="caption">{endTime}</Text>
-      </View>
+      {!isStacked && (
+        <View style={{width: TIME_COLUMN_WIDTH * fontScale}}>
+          <Text variant="control">{startTime}</Text>
+          <Text variant="caption">{endTime}</Text>
+        </View>
+      )}
       <View style={styles.details}>
+        {isStacked && (
+          <Text variant="control">
+            {startTime} – {endTime}
+          </Text>
+        )}
         <Text variant="rowTitle" numberOfLines={3}>
           {session.title}
         </Text>

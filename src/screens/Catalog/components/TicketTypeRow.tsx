@@ -97,7 +97,9 @@ export const TicketTypeRow = memo(function TicketTypeRowView({
             )}
             {!stock.isWarning && <Text variant="caption">{stock.text}</Text>}
             {!isSoldOut && ticketType.hasWaiver && (
-              <Text variant="caption">· Waiver</Text>
+              <Text variant="caption">
+                {stock.isWarning ? 'Waiver' : '· Waiver'}
+              </Text>
             )}
           </View>
         </View>

@@ -12,7 +12,7 @@ import {TicketTypeList} from './TicketTypeList';
 
 const ESTIMATED_ROW_HEIGHT = 88;
 const CHECKOUT_BAR_HEIGHT = 72;
-const MIN_BODY_HEIGHT = 270;
+const MIN_BODY_HEIGHT = 220;
 
 interface Props extends Pick<
   ComponentProps<typeof BottomSheet>,
