@@ -1,0 +1,213 @@
+import fc from 'fast-check';
+import {REFUND_OUTCOMES} from '../../dev/processors/fakeBehavior.ts';
+import {expireExchange} from '../../src/modules/exchanges/cancelExchange.ts';
+import {expireOrder} from '../../src/modules/orders/cancelOrder.ts';
+
+const OPERATION_WEIGHTS = {
+  sell: 3,
+  reserve: 1,
+  payByCard: 3,
+  payByVoucher: 3,
+  abandonCard: 1,
+  expire: 1,
+  refundTicket: 3,
+  refundAmount: 3,
+  refundAll: 1,
+  approve: 3,
+  deny: 1,
+  retry: 2,
+  exchange: 6,
+  scan: 1,
+  reconcile: 2,
+};
+
+/** `targetIndex` and `optionIndex` choose among whatever exists when the step runs. */
+export const stepArbitrary = fc.record({
+  operation: fc.oneof(
+    ...Object.entries(OPERATION_WEIGHTS).map(([name, weight]) => ({
+      arbitrary: fc.constant(name),
+      weight,
+    })),
+  ),
+  targetIndex: fc.nat(59),
+  optionIndex: fc.nat(59),
+  destination: fc.constantFrom('card', 'card', 'voucher'),
+  needsApproval: fc.boolean(),
+  refundOutcome: fc.constantFrom('succeed', 'succeed', ...REFUND_OUTCOMES),
+  refundFault: fc.constantFrom(null, null, null, 'rate_limit', 'drop_response'),
+});
+
+const pickItem = (items, index) => items[index % items.length];
+
+/** Each operation sends what a counter would. A refusal is an acceptable answer. */
+export function createOperations(server, office, {operator, ticketTypeIds}) {
+  const {client, merchant, eventId, orgId} = office;
+
+  /** Runs `action` on one row of the query, if it has any. */
+  const withRow = (text, ownerId, action) => async step => {
+    const rows = await server.query(text, [ownerId]);
+    return rows.length > 0 && action(pickItem(rows, step.targetIndex), step);
+  };
+  const withTicket = action =>
+    withRow(
+      `SELECT tickets.id, order_id, qr_token FROM tickets JOIN orders ON orders.id = order_id
+       WHERE tickets.event_id = $1 AND tickets.status <> 'exchanged' AND orders.status <> 'refunded'
+       ORDER BY sequence_number, position`,
+      eventId,
+      action,
+    );
+  const withPayable = action =>
+    withRow(
+      `SELECT id AS order_id, NULL AS exchange_id, created_at FROM orders
+       WHERE event_id = $1 AND status = 'pending'
+       UNION ALL
+       SELECT order_id, id, created_at FROM exchanges WHERE event_id = $1 AND status = 'pending'
+       ORDER BY created_at`,
+      eventId,
+      ({orderId, exchangeId}, step) =>
+        action({orderId, exchangeId: exchangeId ?? undefined}, step),
+    );
+  const withRefund = (status, action) =>
+    withRow(
+      `SELECT id FROM refunds WHERE event_id = $1 AND needs_decision AND status = '${status}'
+       ORDER BY sequence_number`,
+      eventId,
+      action,
+    );
+
+  function reserve({targetIndex, optionIndex}) {
+    const typeIds = new Set([
+      pickItem(ticketTypeIds, targetIndex),
+      pickItem(ticketTypeIds, optionIndex),
+    ]);
+    return office.postOrder({
+      promoCode: optionIndex % 3 === 0 ? 'THIRD' : undefined,
+      lines: [...typeIds].map(ticketTypeId => ({
+        ticketTypeId,
+        quantity: 1 + (targetIndex % 2),
+      })),
+    });
+  }
+
+  async function payByCard({orderId, exchangeId}) {
+    const response = await office.postPayment(orderId, {exchangeId});
+    return response.status === 201
+      ? client.get(`/payment-intents/${response.body.id}`)
+      : response;
+  }
+
+  /** Calls the handler itself: `runJobs` would use up the other reservations' jobs. */
+  async function expire({orderId, exchangeId}) {
+    await server.query(
+      `UPDATE ${exchangeId ? 'exchanges' : 'orders'} SET expires_at = now() WHERE id = $1`,
+      [exchangeId ?? orderId],
+    );
+    const handleExpiry = exchangeId ? expireExchange : expireOrder;
+    await handleExpiry(server.context, {orderId, exchangeId});
+  }
+
+  /** Applies the step's processor behaviour to the refund that `send` causes. */
+  async function sendWithFaults({refundOutcome, refundFault}, send) {
+    merchant.configure({refundOutcome, fault: refundFault});
+    const response = await send();
+    merchant.configure({refundOutcome: 'succeed', fault: null});
+    return response;
+  }
+
+  const postRefund = (orderId, step, request) =>
+    sendWithFaults(step, () =>
+      office.postRefund(
+        orderId,
+        {destination: step.destination, ...request},
+        step.needsApproval ? operator : client,
+      ),
+    );
+
+  return {
+    reserve,
+    expire: withPayable(expire),
+    payByCard: withPayable(payByCard),
+    reconcile: office.reconcileRefunds,
+    scan: withTicket(({qrToken}) => office.scan(qrToken)),
+
+    async sell(step) {
+      const response = await reserve(step);
+      return response.body.status === 'pending'
+        ? payByCard({orderId: response.body.id})
+        : response;
+    },
+
+    payByVoucher: withPayable(({orderId, exchangeId}, step) =>
+      withRow(
+        `SELECT code FROM vouchers WHERE org_id = $1 AND status = 'active' ORDER BY created_at`,
+        orgId,
+        ({code}) =>
+          office.postPayment(orderId, {
+            method: 'voucher',
+            voucherCode: code,
+            exchangeId,
+          }),
+      )(step),
+    ),
+
+    /** The card is charged after the sale or exchange has expired. */
+    abandonCard: withPayable(async payable => {
+      merchant.configure({readerOutcome: 'wait'});
+      const response = await payByCard(payable);
+      merchant.configure({readerOutcome: 'approve'});
+      await expire(payable);
+      if (response.status === 200) {
+        merchant.approvePayment(response.body.id);
+        await server.runJobs('reconcile_payment');
+      }
+      return response;
+    }),
+
+    refundTicket: withTicket(({id, orderId}, step) =>
+      postRefund(orderId, step, {ticketIds: [id]}),
+    ),
+    refundAll: withTicket(({orderId}, step) => postRefund(orderId, step, {})),
+    refundAmount: withTicket(async ({orderId}, step) => {
+      const {refundableCents: limit} = await office.getOrderRefunds(orderId);
+      const amounts = [1, Math.ceil(limit / 2), limit - 1, limit, limit + 1];
+      const amountCents = Math.max(pickItem(amounts, step.optionIndex), 1);
+      return postRefund(orderId, step, {amountCents});
+    }),
+
+    approve: withRefund('requested', ({id}, step) =>
+      sendWithFaults(step, () => office.postDecision(id, 'approve')),
+    ),
+    deny: withRefund('requested', ({id}) =>
+      office.postDecision(id, 'deny', {note: 'No receipt'}),
+    ),
+    retry: withRefund('failed', ({id}, step) =>
+      sendWithFaults(step, () =>
+        office.postDecision(id, 'retry', {destination: step.destination}),
+      ),
+    ),
+
+    exchange: withTicket(({id}, step) =>
+      sendWithFaults(step, () =>
+        office.postExchange(id, {
+          ticketTypeId: pickItem(ticketTypeIds, step.optionIndex),
+          destination: step.destination,
+        }),
+      ),
+    ),
+  };
+}
+
+/** Expires every reservation, lets the processor finish its refunds and runs the jobs. */
+export async function drainWork(server, {merchant, reconcileRefunds}) {
+  await server.query(
+    `WITH expired AS (UPDATE orders SET expires_at = now() WHERE status = 'pending')
+     UPDATE exchanges SET expires_at = now() WHERE status = 'pending'`,
+  );
+  await server.runJobs('expire_order', 'expire_exchange', 'reconcile_payment');
+  for (const {pspRef, status} of merchant.listRefunds()) {
+    if (status === 'pending') {
+      merchant.resolveRefund(pspRef, 'succeeded');
+    }
+  }
+  await reconcileRefunds();
+}
