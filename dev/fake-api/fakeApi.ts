@@ -36,6 +36,7 @@ const DEFAULT_RESPONSES: Record<Route, FakeResponse> = {
   'GET /events/*/guests': createListResponse([fixtures.guest]),
   'GET /events/*/sessions': createListResponse([fixtures.session]),
   'GET /events/*/refunds': createListResponse([]),
+  'GET /events/*/approval-count': createResponse({refundCount: 0}),
 };
 
 function matchesRoute(route: Route, {method, path}: RecordedRequest): boolean {

@@ -1,4 +1,4 @@
-import type {Problem} from './generatedApi';
+import type {Problem, ProblemCode} from './generatedApi';
 
 /** No usable response arrived, so the outcome of a write is unknown. */
 export interface ConnectionError {
@@ -21,4 +21,21 @@ export function getProblem(error: unknown): Problem | undefined {
 
 export function isConnectionError(error: unknown): error is ConnectionError {
   return (error as ApiError | undefined)?.code === 'connection_failed';
+}
+
+/** These say nothing about whether an earlier request with the same key took effect. */
+const INCONCLUSIVE_CODES: ProblemCode[] = [
+  'internal_error',
+  'service_unavailable',
+  'unauthenticated',
+];
+
+/** The problem with which the server declined a write. Null means that its outcome is unknown. */
+export function getRefusal(error: unknown): Problem | null {
+  const problem = getProblem(error);
+  return problem && !INCONCLUSIVE_CODES.includes(problem.code) ? problem : null;
+}
+
+export function isOutcomeUnknown(error: unknown): boolean {
+  return error !== undefined && getRefusal(error) === null;
 }

@@ -38,7 +38,8 @@ const MESSAGES: Record<ProblemCode, string | ((problem: Problem) => string)> = {
   exchange_pending:
     'An exchange on this order isn’t paid yet. Finish or cancel it first.',
   nothing_to_refund: 'Nothing is left to refund on this order.',
-  refund_already_decided: 'Someone has already decided this refund.',
+  refund_already_decided:
+    'Another approver got there first. Your decision wasn’t applied.',
   refund_limit_exceeded: 'This is more than the order can still refund.',
   refund_pending: 'This ticket is in a refund that isn’t finished yet.',
   ticket_not_checked_in: 'This ticket isn’t checked in.',

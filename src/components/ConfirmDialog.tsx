@@ -12,6 +12,7 @@ export interface ConfirmDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
+  isConfirmDisabled?: boolean;
   onConfirm(): unknown;
   onCancel(): void;
   /** Content between the message and the buttons. */
@@ -27,6 +28,7 @@ export function ConfirmDialog({
   cancelLabel = 'Cancel',
   isDestructive,
   isLoading,
+  isConfirmDisabled,
   onConfirm,
   onCancel,
   children,
@@ -61,6 +63,7 @@ export function ConfirmDialog({
             variant={isDestructive ? 'danger' : 'primary'}
             isCompact
             isLoading={isLoading}
+            isDisabled={isConfirmDisabled}
             onPress={onConfirm}
             style={styles.button}
           />

@@ -30,7 +30,8 @@ export function PromptDialog({
 
   function submitText() {
     setHasSubmitted(true);
-    if (result.success && !dialogProps.isLoading) {
+    const {isLoading, isConfirmDisabled} = dialogProps;
+    if (result.success && !isLoading && !isConfirmDisabled) {
       return onSubmit(result.data);
     }
   }

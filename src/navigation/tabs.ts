@@ -4,6 +4,9 @@ import type {IconName} from '../components/Icon';
 import {GuestsScreen} from '../screens/Catalog/GuestsScreen';
 import {ScheduleScreen} from '../screens/Catalog/ScheduleScreen';
 import {SellScreen} from '../screens/Catalog/SellScreen';
+import {CheckInScreen} from '../screens/CheckIn/CheckInScreen';
+import {LookupScreen} from '../screens/Lookup/LookupScreen';
+import {SummaryScreen} from '../screens/Summary/SummaryScreen';
 import type {HomeTabParamList} from './types';
 
 interface TabDefinition {
@@ -39,5 +42,29 @@ export const TABS: TabDefinition[] = [
     permission: 'sell',
     icon: 'calendar-clock-outline',
     selectedIcon: 'calendar-clock',
+  },
+  {
+    name: 'CheckIn',
+    title: 'Check-in',
+    component: CheckInScreen,
+    permission: 'check_in',
+    icon: 'qrcode-scan',
+    selectedIcon: 'qrcode-scan',
+  },
+  {
+    name: 'Lookup',
+    title: 'Lookup',
+    component: LookupScreen,
+    permission: 'check_in',
+    icon: 'magnify',
+    selectedIcon: 'magnify',
+  },
+  {
+    name: 'Summary',
+    title: 'Summary',
+    component: SummaryScreen,
+    permission: 'view_reports',
+    icon: 'chart-box-outline',
+    selectedIcon: 'chart-box',
   },
 ];

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {PaymentParams} from '../features/checkout/openPayment';
 
 export type HomeTabParamList = {
   Sell: undefined;
@@ -15,7 +16,14 @@ export type RootStackParamList = {
   EventPicker: {organizationId: string};
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
   Cart: undefined;
+  Payment: PaymentParams;
+  /** `isNewSale` is set for the cart's own order. */
+  Receipt: {orderId: string; exchangeId?: string; isNewSale?: boolean};
   OrderDetail: {orderId: string};
+  Refund: {orderId: string};
+  RefundStatus: {refundId: string};
+  Exchange: {orderId: string};
+  Approvals: undefined;
 };
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> =

@@ -11,11 +11,14 @@ import {rememberEnhancer, rememberReducer} from 'redux-remember';
 import {baseApi} from '../api/baseApi';
 import {addCartListeners} from '../features/cart/cartListeners';
 import {cartSlice} from '../features/cart/cartSlice';
+import {addPaymentListeners} from '../features/checkout/paymentListeners';
+import {paymentSlice} from '../features/checkout/paymentSlice';
 import {addConnectionListeners} from '../features/connection/connectionListeners';
 import {connectionSlice} from '../features/connection/connectionSlice';
 import {selectionSlice} from '../features/selection/selectionSlice';
 import {addSessionListeners} from '../features/session/sessionListeners';
 import {sessionSlice} from '../features/session/sessionSlice';
+import {unconfirmedRequestsSlice} from '../features/unconfirmedRequests/unconfirmedRequestsSlice';
 import type {Services} from '../services';
 import {toError} from '../utils/toError';
 import {
@@ -29,8 +32,10 @@ const rootReducer = combineSlices(
   baseApi,
   cartSlice,
   connectionSlice,
+  paymentSlice,
   selectionSlice,
   sessionSlice,
+  unconfirmedRequestsSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -55,6 +60,7 @@ export function createStore(services: Services) {
   });
   addCartListeners(listeners.startListening);
   addConnectionListeners(listeners.startListening);
+  addPaymentListeners(listeners.startListening);
   addSessionListeners(listeners.startListening);
 
   return configureStore({

@@ -48,3 +48,10 @@ export function formatEventDateTime(
     : `${formatEventDate(timestamp, 'MMM d')},`;
   return `${day} ${formatEventTime(timestamp)}`;
 }
+
+/** "9:38 AM", or "Jul 10, 11:30 PM" for another day. */
+export function formatEventTimestamp(timestamp: string): string {
+  return isEventToday(timestamp)
+    ? formatEventTime(timestamp)
+    : formatEventDateTime(timestamp);
+}

@@ -1,0 +1,55 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing, type ColorName} from '../styles';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+interface Props {
+  title: string;
+  caption?: string;
+  amount: string;
+  amountColor?: ColorName;
+  /** An icon tile or check box before the text. */
+  leading?: ReactNode;
+  /** A badge under the caption. */
+  badge?: ReactNode;
+  /** Marks a row that opens something. */
+  hasChevron?: boolean;
+}
+
+/** A title and caption that wrap, beside an amount that keeps its position. */
+export function AmountRow({
+  title,
+  caption,
+  amount,
+  amountColor,
+  leading,
+  badge,
+  hasChevron,
+}: Props) {
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="rowTitle">{title}</Text>
+        {caption ? <Text variant="caption">{caption}</Text> : null}
+        {badge && <View style={styles.badge}>{badge}</View>}
+      </View>
+      <Text variant="rowTitle" color={amountColor} isNumeric>
+        {amount}
+      </Text>
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  text: {flex: 1, gap: 1},
+  chevron: {marginHorizontal: -6},
+  badge: {alignItems: 'flex-start', marginTop: spacing.xs},
+});

@@ -1,0 +1,107 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {getProblem} from '../api/apiError';
+import {getErrorMessage} from '../api/errorMessages';
+import type {Refund} from '../api/generatedApi';
+import {denialNoteSchema} from '../features/refunds/refundForm';
+import {useFormatMoney} from '../hooks/useFormatMoney';
+import {useIsOffline} from '../hooks/useIsOffline';
+import {useRefundDecision, type Decision} from '../hooks/useRefundDecision';
+import {spacing} from '../styles';
+import {Button} from './Button';
+import {ErrorNotice} from './ErrorNotice';
+import {Notice} from './Notice';
+import {PromptDialog} from './PromptDialog';
+
+interface Props {
+  refund: Refund;
+  isCompact?: boolean;
+}
+
+/** An approver's buttons for a requested or failed refund, and why a decision was refused. */
+export function RefundDecision({refund, isCompact}: Props) {
+  const formatMoney = useFormatMoney();
+  const isOffline = useIsOffline();
+  const {sendDecision, pendingType, error} = useRefundDecision(refund.id);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const hasFailed = refund.status === 'failed';
+  const amount = formatMoney(
+    hasFailed ? refund.failedCents : refund.amountCents,
+  );
+  const denialLabel = hasFailed ? 'Dismiss' : 'Deny';
+
+  function getButtonProps(label: string, type: Decision['type']) {
+    return {
+      label,
+      accessibilityLabel: `${label}, ${amount}, order ${refund.orderNumber}`,
+      isCompact,
+      isLoading: pendingType === type,
+      isDisabled: isOffline || pendingType !== undefined,
+      onPress: () =>
+        type === 'deny' ? setIsDialogOpen(true) : sendDecision({type}),
+      style: styles.button,
+    };
+  }
+
+  async function denyRefund(note: string) {
+    const isSaved = await sendDecision({type: 'deny', note});
+    setIsDialogOpen(!isSaved);
+  }
+
+  if (!refund.needsDecision) {
+    return (
+      getProblem(error)?.code === 'refund_already_decided' && (
+        <Notice tone="warning" message={getErrorMessage(error)} />
+      )
+    );
+  }
+  return (
+    <>
+      {!isDialogOpen && <ErrorNotice error={error} />}
+      {hasFailed ? (
+        <View style={styles.buttons}>
+          <Button
+            {...getButtonProps('Retry card', 'card')}
+            variant="secondary"
+          />
+          <Button {...getButtonProps('Issue voucher', 'voucher')} />
+          <Button
+            {...getButtonProps(denialLabel, 'deny')}
+            variant="link"
+            isCompact
+            style={styles.link}
+          />
+        </View>
+      ) : (
+        <View style={styles.buttons}>
+          <Button
+            {...getButtonProps(denialLabel, 'deny')}
+            variant="secondary"
+          />
+          <Button {...getButtonProps('Approve', 'approve')} />
+        </View>
+      )}
+      {isDialogOpen && (
+        <PromptDialog
+          title={`${denialLabel} ${amount} refund?`}
+          message={`The customer won’t get this money back. ${refund.requestedBy} sees your note.`}
+          confirmLabel={`${denialLabel} refund`}
+          isDestructive
+          field={{label: 'Note'}}
+          schema={denialNoteSchema}
+          isLoading={pendingType === 'deny'}
+          isConfirmDisabled={isOffline}
+          error={error}
+          onSubmit={denyRefund}
+          onCancel={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
+  button: {flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.sm},
+  link: {width: '100%', marginTop: spacing.xs, marginBottom: -spacing.sm},
+});

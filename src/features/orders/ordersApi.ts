@@ -1,0 +1,44 @@
+import {
+  generatedApi,
+  type SearchOrdersApiArg,
+  type SearchOrdersApiResponse,
+} from '../../api/generatedApi';
+
+export const ordersApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      cancelOrder: {invalidatesTags: ['Order', 'TicketType', 'Voucher']},
+      getOrder: {providesTags: ['Order']},
+      listOrderHistory: {providesTags: ['Order']},
+      sendWaiverEmail: {invalidatesTags: ['Order']},
+      undoCheckIn: {invalidatesTags: ['Order', 'Ticket']},
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      searchOrderPages: build.infiniteQuery<
+        SearchOrdersApiResponse,
+        Omit<SearchOrdersApiArg, 'cursor'>,
+        string | null
+      >({
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: page => page.nextCursor,
+        },
+        query: ({queryArg: {eventId, query}, pageParam: cursor}) => ({
+          url: `/events/${eventId}/orders`,
+          params: {query, cursor},
+        }),
+        providesTags: ['Order'],
+      }),
+    }),
+  });
+
+export const {
+  useCancelOrderMutation,
+  useGetOrderQuery,
+  useListOrderHistoryQuery,
+  useSearchOrderPagesInfiniteQuery,
+  useSendWaiverEmailMutation,
+  useUndoCheckInMutation,
+} = ordersApi;

@@ -1,0 +1,63 @@
+import type {Order, OrderRefunds, Ticket} from '../../api/generatedApi';
+import {formatEventTimestamp} from '../../utils/eventTime';
+
+const HOLD_LABELS = {
+  refund: 'Refund in progress',
+  exchange: 'Exchange in progress',
+};
+
+/** False once the ticket has been refunded or exchanged. */
+export function isLiveTicket({status}: Ticket): boolean {
+  return status === 'valid' || status === 'checked_in';
+}
+
+/** Names the open refund or exchange that holds `ticket`, if there is one. */
+export function describeTicketHold(
+  ticket: Ticket,
+  orderRefunds: OrderRefunds | undefined,
+): string | undefined {
+  const hold = orderRefunds?.ticketHolds.find(
+    ({ticketId}) => ticketId === ticket.id,
+  );
+  return hold && HOLD_LABELS[hold.kind];
+}
+
+/** "Priya Raman · Checked in at 9:40 AM", or "Not used". */
+export function describeTicketUse({holderName, checkedInAt}: Ticket): string {
+  const use = checkedInAt
+    ? `Checked in at ${formatEventTimestamp(checkedInAt)}`
+    : 'Not used';
+  return holderName ? `${holderName} · ${use}` : use;
+}
+
+/** "2 × Weekend Pass", once per ticket type. */
+export function listTicketQuantities(
+  tickets: readonly {ticketTypeName: string}[],
+): string[] {
+  const quantities = new Map<string, number>();
+  for (const {ticketTypeName} of tickets) {
+    quantities.set(ticketTypeName, (quantities.get(ticketTypeName) ?? 0) + 1);
+  }
+  return [...quantities].map(([name, quantity]) => `${quantity} × ${name}`);
+}
+
+/** The tickets that a new refund or exchange can take. */
+export function listAvailableTickets(
+  {tickets}: Order,
+  orderRefunds: OrderRefunds,
+): Ticket[] {
+  return tickets.filter(
+    ticket => isLiveTicket(ticket) && !describeTicketHold(ticket, orderRefunds),
+  );
+}
+
+/** A free ticket is refundable although the refundable amount is zero. */
+export function hasRefundableItems(
+  order: Order,
+  orderRefunds: OrderRefunds,
+): boolean {
+  return (
+    orderRefunds.refundableCents > 0 ||
+    listAvailableTickets(order, orderRefunds).length > 0
+  );
+}
