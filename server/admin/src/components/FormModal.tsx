@@ -3,7 +3,7 @@ import type {UseFormReturnType} from '@mantine/form';
 import {useModals} from '@mantine/modals';
 import type {ReactNode} from 'react';
 import {useFormSubmit} from '../hooks/useFormSubmit.ts';
-import {confirmAction} from '../utils/confirmAction.tsx';
+import {confirmDiscard} from '../utils/confirmAction.tsx';
 import {ErrorAlert} from './ErrorAlert.tsx';
 
 interface FormModalProps<Values extends object> {
@@ -34,17 +34,11 @@ export function FormModal<Values extends object>({
   });
 
   function requestClose() {
-    if (!form.isDirty()) {
+    if (form.isDirty()) {
+      confirmDiscard(onClose);
+    } else {
       onClose();
-      return;
     }
-    confirmAction({
-      title: 'Discard changes?',
-      message: 'What you entered hasn’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      onConfirm: onClose,
-    });
   }
 
   return (

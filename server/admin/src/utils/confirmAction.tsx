@@ -7,7 +7,6 @@ interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
-  onCancel?: () => void;
 }
 
 /** Asks before a destructive action. */
@@ -27,5 +26,15 @@ export function confirmAction({
     labels: {confirm: confirmLabel, cancel: cancelLabel},
     confirmProps: {color: 'danger'},
     zIndex: 300,
+  });
+}
+
+export function confirmDiscard(onDiscard: () => void): void {
+  confirmAction({
+    title: 'Discard changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    onConfirm: onDiscard,
   });
 }

@@ -59,3 +59,8 @@ export function formatDateTime(timestamp: string): string {
 export function formatTimezone(timezone: string): string {
   return timezone.replaceAll('_', ' ');
 }
+
+/** The value of a datetime-local input, in the event's time zone. */
+export function formatLocalTime(timestamp: string): string {
+  return timestamp.slice(0, 16);
+}

@@ -22,3 +22,11 @@ export function notifyError(error: unknown): void {
     closeButtonProps: {'aria-label': 'Dismiss'},
   });
 }
+
+/** Reports the result of an action that has no form to show it in. */
+export function notifyOutcome(
+  request: Promise<unknown>,
+  successMessage: string,
+): void {
+  request.then(() => notifySuccess(successMessage), notifyError);
+}

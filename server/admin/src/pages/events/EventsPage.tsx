@@ -61,7 +61,10 @@ export default function EventsPage() {
   const canManage = usePermission('manage_settings');
   const navigate = useNavigate();
   const createButton = canManage && (
-    <Button component={Link} to="new" leftSection={<IconPlus size={18} />}>
+    <Button
+      component={Link}
+      to="../new-event"
+      leftSection={<IconPlus size={18} />}>
       New event
     </Button>
   );

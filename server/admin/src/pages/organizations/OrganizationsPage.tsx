@@ -2,6 +2,7 @@ import {Avatar, Button, Card, Group, Stack, Title} from '@mantine/core';
 import {IconChevronRight, IconLock} from '@tabler/icons-react';
 import {Link, Navigate} from 'react-router';
 import {ROLES} from '../../auth/roles.ts';
+import {usePasswordDialog} from '../../auth/usePasswordDialog.tsx';
 import {useSignOut} from '../../auth/useSignOut.ts';
 import {EmptyState} from '../../components/EmptyState.tsx';
 import {Logo} from '../../components/Logo.tsx';
@@ -14,6 +15,7 @@ import {useConsoleMemberships} from '../../layout/useConsoleMemberships.ts';
 export function OrganizationsPage() {
   const memberships = useConsoleMemberships();
   const signOut = useSignOut();
+  const password = usePasswordDialog();
   if (!memberships.data) {
     return <PendingPage query={memberships} />;
   }
@@ -31,8 +33,16 @@ export function OrganizationsPage() {
           icon={IconLock}
           title="No console access"
           message="The console is for Operations and Full Admins. To sell or check in, use the Foyer app."
-          action={signOutButton}
+          action={
+            <Group gap="sm">
+              <Button variant="default" onClick={password.open}>
+                {password.label}
+              </Button>
+              {signOutButton}
+            </Group>
+          }
         />
+        {password.dialog}
       </CenteredLayout>
     );
   }
