@@ -6,6 +6,7 @@
     <title>Foyer dev page</title>
     <link rel="icon" href="/dev/icon.svg" />
     <link rel="stylesheet" href="/dev/page.css" />
+    <link rel="stylesheet" href="/dev/inbox.css" />
     <script type="module" src="/dev/page.js"></script>
   </head>
   <body>
@@ -29,9 +30,7 @@
 
         <section class="card">
           <h2>Fake processors</h2>
-          <p class="caption">
-            A “next” choice applies once, then returns to the first option.
-          </p>
+          <p class="caption">A “next” choice applies once.</p>
           <fieldset data-path="next-settings">
             <legend class="label">Next reader payment</legend>
             <label
@@ -83,7 +82,7 @@
             >
           </fieldset>
           <fieldset data-path="settings">
-            <legend class="label">Processors, until you change it</legend>
+            <legend class="label">Connection</legend>
             <label><input type="radio" name="fault" value="" />Working</label>
             <label
               ><input type="radio" name="fault" value="outage" />Outage</label

@@ -9,6 +9,7 @@ const {resolve} = createRequire(import.meta.url);
 const FILES = [
   {url: '/', type: 'text/html; charset=utf-8', path: './index.html'},
   {url: '/page.css', type: 'text/css', path: './page.css'},
+  {url: '/inbox.css', type: 'text/css', path: './inbox.css'},
   {url: '/page.js', type: 'text/javascript', path: './page.js'},
   {
     url: '/icon.svg',

@@ -1,11 +1,11 @@
 import {queryRows, type Database} from '../../src/db/query.ts';
 import {formatMoney} from '../../src/mail/formatting.ts';
+import {PROCESSOR_NAMES} from '../../src/processors/paymentProcessor.ts';
 import type {DevContext} from '../devContext.ts';
 import type {Inbox} from '../inbox/startInbox.ts';
 import {DEMO_LOGINS} from '../logins.ts';
 import type {FakeMerchant} from '../processors/fakeMerchant.ts';
 import {getMerchant} from '../scenarios/merchants.ts';
-import {PROCESSOR_NAMES} from '../scenarios/schemas.ts';
 
 const MAX_ROW_COUNT = 12;
 

@@ -10,7 +10,10 @@ import {ProblemError} from '../../src/http/problem.ts';
 import {createAuthSession} from '../../src/modules/auth/authSessions.ts';
 import type {Role} from '../../src/modules/auth/permissions.ts';
 import {issueVoucher} from '../../src/modules/vouchers/vouchers.ts';
-import type {ProcessorName} from '../../src/processors/paymentProcessor.ts';
+import {
+  PROCESSOR_NAMES,
+  type ProcessorName,
+} from '../../src/processors/paymentProcessor.ts';
 import {
   insertMembership,
   insertOrganization,
@@ -20,7 +23,7 @@ import {
 import type {DevContext} from '../devContext.ts';
 import {createEvent, type CreatedEvent} from './createEvent.ts';
 import {getMerchant} from './merchants.ts';
-import {PROCESSOR_NAMES, type ScenarioDefinition} from './schemas.ts';
+import type {ScenarioDefinition} from './schemas.ts';
 
 const ACCOUNT_NAMES: Record<ProcessorName, string> = {
   stripe: 'Stripe Terminal',

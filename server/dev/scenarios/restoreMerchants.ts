@@ -1,12 +1,14 @@
 import {queryRows, type Database} from '../../src/db/query.ts';
-import type {ProcessorName} from '../../src/processors/paymentProcessor.ts';
+import {
+  PROCESSOR_NAMES,
+  type ProcessorName,
+} from '../../src/processors/paymentProcessor.ts';
 import type {DevContext} from '../devContext.ts';
 import type {FakeGateway} from '../processors/fakeGateway.ts';
 import type {FakeRefund} from '../processors/fakeRecords.ts';
 import {CONTEXT_ID_PREFIX} from '../processors/paypal/braintreeObjects.ts';
 import {CHECKOUT_ID_PREFIX} from '../processors/square/squareObjects.ts';
 import {DEMO_READER_LABELS, getMerchant} from './merchants.ts';
-import {PROCESSOR_NAMES} from './schemas.ts';
 
 /** Until a reader payment succeeds, `psp_ref` names its Square checkout or Braintree context. */
 const READER_REQUEST_PREFIX = new RegExp(

@@ -7,13 +7,12 @@ import {
   Nullable,
 } from '../../src/http/schemaTypes.ts';
 import {ROLES} from '../../src/modules/auth/permissions.ts';
+import {PROCESSOR_NAMES} from '../../src/processors/paymentProcessor.ts';
 import {
   FAULTS,
   READER_OUTCOMES,
   REFUND_OUTCOMES,
 } from '../processors/fakeBehavior.ts';
-
-export const PROCESSOR_NAMES = ['stripe', 'square', 'paypal'] as const;
 
 const DateTime = Type.String({format: 'date-time'});
 

@@ -26,6 +26,7 @@ async function renderPortrait(name: string): Promise<Buffer> {
     seed: name,
     size: PORTRAIT_SIZE_PX,
     backgroundColor: BACKGROUND_COLORS,
+    beardProbability: 0,
     gestureProbability: 0,
     bodyIconProbability: 0,
   });

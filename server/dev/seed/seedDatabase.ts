@@ -100,6 +100,7 @@ export async function seedEmptyDatabase(context: DevContext): Promise<void> {
   ) {
     return;
   }
+  console.log('Seeding the demo events…');
   const now = getDemoTime(new Date());
   const getCounter = await createDemoOrganizations(context, now);
   await playTimeline(pool, planDay(context, getCounter, now));

@@ -67,7 +67,7 @@ export function compileMessage<View>(sources: {html: string; text: string}) {
     },
   );
   const renderText = handlebars.compile(
-    `{{title}}\n{{caption}}\n\n${sources.text.trim()}\n\n{{footer}}\n`,
+    `{{title}}\n{{caption}}\n\n${sources.text}\n\n{{footer}}\n`,
     {strict: true, noEscape: true},
   );
   return (view: Layout & View): MailContent => ({

@@ -29,8 +29,7 @@ const renderMessage = compileMessage<InvitationView>({
 How to sign in
 {{#each steps}}
 {{number}}. {{text}}
-{{/each}}
-No password is needed.`,
+{{/each}}`,
 });
 
 export function renderInvitation(

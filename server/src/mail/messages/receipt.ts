@@ -75,7 +75,7 @@ export async function renderReceipt(
     subject: `Your ${contents} for ${eventName} (order ${number})`,
     sender: organizationName,
     title: `Your ${contents} for ${eventName}`,
-    caption: `Order ${number} · ${formatEventTime(receipt.paidAt, receipt.timezone)}`,
+    caption: `Order ${number}\n${formatEventTime(receipt.paidAt, receipt.timezone)}`,
     footer: hasTickets
       ? 'Show the QR code at the door. Each code works once, so share it only with its holder.'
       : 'This order has no valid tickets left.',
