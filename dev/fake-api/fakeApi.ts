@@ -9,6 +9,7 @@ import {
   createResponse,
   type FakeResponse,
 } from './responses';
+import {quote, reader} from './saleFixtures';
 
 export const FAKE_TOKEN = 'fake-session-token';
 
@@ -35,6 +36,12 @@ const DEFAULT_RESPONSES: Record<Route, FakeResponse> = {
   'GET /events/*/ticket-types': createListResponse(fixtures.ticketTypes),
   'GET /events/*/guests': createListResponse([fixtures.guest]),
   'GET /events/*/sessions': createListResponse([fixtures.session]),
+  'GET /events/*/readers': createListResponse([reader]),
+  'POST /events/*/quotes': createResponse(quote),
+  'GET /events/*/check-in-counts': createResponse({
+    checkedInCount: 3412,
+    ticketCount: 8950,
+  }),
   'GET /events/*/refunds': createListResponse([]),
   'GET /events/*/approval-count': createResponse({refundCount: 0}),
 };

@@ -10,6 +10,7 @@ export const baseApi = createApi({
     'Membership',
     'Event',
     'TicketType',
+    'Quote',
     'Reader',
     'Order',
     'Ticket',

@@ -1,4 +1,4 @@
-import {useContext} from 'react';
+import {useContext, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {ROLE_LABELS} from '../features/session/roles';
 import {useServices} from '../hooks/useServices';
@@ -7,6 +7,8 @@ import {spacing} from '../styles';
 import {BottomSheet} from './BottomSheet';
 import {Card} from './Card';
 import {IconTile} from './IconTile';
+import {ReaderRow} from './ReaderRow';
+import {ReaderSheet} from './ReaderSheet';
 import {ScrollContent} from './ScrollContent';
 import {SignOutButton} from './SignOutButton';
 import {ValueRow} from './ValueRow';
@@ -20,6 +22,7 @@ interface Props {
 export function AccountSheet({email, onClose}: Props) {
   const {appVersion} = useServices();
   const membership = useContext(WorkspaceContext)?.membership;
+  const [isChoosingReader, setIsChoosingReader] = useState(false);
   return (
     <BottomSheet
       title="Account"
@@ -37,7 +40,13 @@ export function AccountSheet({email, onClose}: Props) {
           )}
           <ValueRow label="App version" value={appVersion} />
         </Card>
+        {membership?.permissions.includes('sell') && (
+          <ReaderRow onPress={() => setIsChoosingReader(true)} />
+        )}
       </ScrollContent>
+      {isChoosingReader && (
+        <ReaderSheet onClose={() => setIsChoosingReader(false)} />
+      )}
     </BottomSheet>
   );
 }

@@ -2,8 +2,10 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components/Icon';
+import {useCheckoutResumption} from '../hooks/useCheckoutResumption';
 import {useWorkspace} from '../hooks/useWorkspace';
 import {typography, useTheme} from '../styles';
+import {CartPanelLayout} from './CartPanelLayout';
 import {TABS} from './tabs';
 import type {HomeTabParamList} from './types';
 
@@ -21,9 +23,15 @@ export function HomeTabs() {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const {permissions} = useWorkspace().membership;
+  useCheckoutResumption();
 
   return (
     <Tab.Navigator
+      layout={({state, children}) => (
+        <CartPanelLayout tabName={state.routes[state.index]?.name}>
+          {children}
+        </CartPanelLayout>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,

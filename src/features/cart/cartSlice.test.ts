@@ -119,7 +119,12 @@ describe('catalog changes', () => {
   it('keeps a line whose own order reserved the last tickets', () => {
     const cart = reduceActions(
       ticketAdded(photoOp),
-      checkoutChanged({idempotencyKey: 'key', orderId: 'order'}),
+      checkoutChanged({
+        idempotencyKey: 'key',
+        request: {lines: [], expectedTotalCents: 0},
+        userId: 'user',
+        orderId: 'order',
+      }),
       catalogLoaded([{...photoOp, remainingCount: 0}]),
     );
 

@@ -32,8 +32,25 @@ const cartCorrectionSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
+export const orderRequestSchema = z.object({
+  lines: z.array(
+    z.object({
+      ticketTypeId: z.string(),
+      quantity: z.int(),
+      holders: z.array(holderSchema.partial()).optional(),
+    }),
+  ),
+  promoCode: z.string().optional(),
+  customerEmail: z.string().optional(),
+  expectedTotalCents: z.int(),
+});
+
 const checkoutSchema = z.object({
   idempotencyKey: z.string(),
+  /** Replayed unchanged while `orderId` is null. */
+  request: orderRequestSchema,
+  /** Who sent `request`; null until it is first sent. */
+  userId: z.string().nullable(),
   /** Null until the response that creates the order has arrived. */
   orderId: z.string().nullable(),
 });

@@ -1,0 +1,33 @@
+import type {AppliedPromo, Order, Payment} from '../../api/generatedApi';
+
+/** "Visa •••• 4242", or "Voucher K7MP4QX9". */
+export function describePayment(payment: Payment): string {
+  const {method, voucherCode, cardBrand, cardLast4} = payment;
+  if (method === 'voucher') {
+    return voucherCode ? `Voucher ${voucherCode}` : 'Voucher';
+  }
+  if (cardLast4) {
+    return `${cardBrand ?? 'Card'} •••• ${cardLast4}`;
+  }
+  return method === 'external' ? 'Paid elsewhere' : 'Card';
+}
+
+/** "10% off", or "$5.00 off". */
+export function describePromo(
+  {kind, value}: AppliedPromo,
+  formatMoney: (cents: number) => string,
+): string {
+  return `${kind === 'percent' ? `${value}%` : formatMoney(value)} off`;
+}
+
+/** "Order 7K4M-2QX9 · Visa •••• 4242", for the sale or for one exchange. */
+export function describeTenders(order: Order, exchangeId: string | null) {
+  const tenders = (order.billing?.payments ?? [])
+    .filter(payment => payment.exchangeId === exchangeId)
+    .filter(payment => payment.status === 'succeeded')
+    .map(describePayment);
+  const title = `Order ${order.number}`;
+  return tenders.length > 1
+    ? `${title}\n${tenders.join(' + ')}`
+    : [title, ...tenders].join(' · ');
+}

@@ -1,0 +1,10 @@
+import {generatedApi} from '../../api/generatedApi';
+
+export const readersApi = generatedApi.enhanceEndpoints({
+  endpoints: {
+    listReaders: {providesTags: ['Reader']},
+    selectReader: {invalidatesTags: ['Reader']},
+  },
+});
+
+export const {useListReadersQuery, useSelectReaderMutation} = readersApi;

@@ -1,0 +1,52 @@
+import {Animated, View} from 'react-native';
+import {Icon} from '../../../components/Icon';
+import {Text} from '../../../components/Text';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useEntranceAnimation} from '../../../hooks/useEntranceAnimation';
+import {createStyles, radii, spacing, useTheme} from '../../../styles';
+
+interface Props {
+  title: string;
+  subtitle: string;
+}
+
+export function ReceiptHeader({title, subtitle}: Props) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const scale = useEntranceAnimation();
+  useAnnouncement(`${title}. ${subtitle}`);
+  return (
+    <View style={styles.header}>
+      <Animated.View style={[styles.mark, {transform: [{scale}]}]}>
+        <Icon name="check-bold" size={30} color={colors.success} />
+      </Animated.View>
+      <View style={styles.titles}>
+        <Text role="heading" variant="title" isNumeric>
+          {title}
+        </Text>
+        <Text variant="notice" color="textSecondary">
+          {subtitle}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({tones}) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  mark: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: tones.success.fill,
+  },
+  titles: {flex: 1},
+}));
