@@ -1,0 +1,30 @@
+/** How long a code must be out of view before showing it again counts as a new scan. */
+export const CODE_ABSENCE_MS = 1500;
+
+/**
+ * Reduces camera frames to physical scans. `submitCode` returns false when it
+ * cannot take a code now; that code is offered again with its next frame.
+ */
+export function createFrameFilter() {
+  const lastSeenMsByCode = new Map<string, number>();
+
+  return function handleFrame(
+    code: string,
+    submitCode: (code: string) => boolean,
+  ): void {
+    const nowMs = Date.now();
+    for (const [seenCode, lastSeenMs] of lastSeenMsByCode) {
+      if (nowMs - lastSeenMs > CODE_ABSENCE_MS) {
+        lastSeenMsByCode.delete(seenCode);
+      }
+    }
+    if (lastSeenMsByCode.has(code) || submitCode(code)) {
+      lastSeenMsByCode.set(code, nowMs);
+    }
+  };
+}
+
+/** The token that a hardware scanner appended to `text`, if it has the form that Foyer issues. */
+export function findTrailingToken(text: string): string | undefined {
+  return /[0-9a-f]{32}$/i.exec(text.trim())?.[0];
+}
