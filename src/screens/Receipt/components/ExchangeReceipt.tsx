@@ -1,6 +1,5 @@
 import type {Exchange, Order} from '../../../api/generatedApi';
 import {ExchangeCredit} from '../../../components/ExchangeCredit';
-import {ExchangeCredit} from '../../../components/ExchangeCredit';
 import {Notice} from '../../../components/Notice';
 import {QueryState} from '../../../components/QueryState';
 import {ScrollContent} from '../../../components/ScrollContent';
@@ -31,7 +30,6 @@ export function ExchangeReceipt({order, exchangeId, recipient}: Props) {
           title="Exchanged"
           subtitle={describeTenders(order, exchangeId)}
         />
-        <ExchangeCredit exchange={exchange} />
         <ExchangeCredit exchange={exchange} />
         <TicketCarousel
           tickets={order.tickets.filter(({id}) => id === newTicketId)}
