@@ -10,6 +10,15 @@ const MESSAGES: Partial<Record<Problem['code'], string>> = {
   already_exists: 'This is already taken.',
   connection_failed:
     'The processor didn’t accept these credentials, or didn’t answer. Your current ones are unchanged.',
+  event_archived: 'This event is archived. Restore it under Settings first.',
+  import_locked:
+    'This file is being imported, or already was. Reload the page.',
+  import_not_valid: 'The preview has changed. Reload the page and check it.',
+  insufficient_stock:
+    'Tickets were sold since the preview, and the stock no longer covers this file.',
+  voucher_depleted: 'This voucher has no balance left.',
+  voucher_not_found: 'No voucher has this code.',
+  voucher_void: 'This voucher is already void.',
   in_use: 'This appears in past orders or payments, so it can’t be deleted.',
   last_full_admin:
     'An organization needs a Full Admin. Give someone else that role first.',

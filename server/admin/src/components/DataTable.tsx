@@ -10,7 +10,7 @@ export interface Column<Row> {
   isActions?: boolean;
 }
 
-interface DataTableProps<Row> {
+export interface DataTableProps<Row> {
   label: string;
   columns: Column<Row>[];
   rows: Row[];
@@ -22,7 +22,11 @@ interface DataTableProps<Row> {
   footer?: ReactNode;
   /** Below this width in pixels, the table scrolls sideways. */
   minWidth?: number;
+  /** Spans the enclosing `Section` instead of drawing its own card. */
+  isInSection?: boolean;
 }
+
+const SECTION_CARD_PROPS = {withBorder: false, radius: 0, m: '-lg', mt: '-xs'};
 
 export function DataTable<Row>({
   label,
@@ -33,12 +37,13 @@ export function DataTable<Row>({
   onRowClick,
   footer,
   minWidth = 680,
+  isInSection = false,
 }: DataTableProps<Row>) {
   if (rows.length === 0) {
     return <Card>{empty}</Card>;
   }
   return (
-    <Card padding={0}>
+    <Card padding={0} {...(isInSection && SECTION_CARD_PROPS)}>
       <Table.ScrollContainer minWidth={minWidth} type="native" pos="relative">
         <Table aria-label={label} highlightOnHover={Boolean(onRowClick)}>
           <Table.Thead>

@@ -9,6 +9,7 @@ import {ErrorAlert} from './ErrorAlert.tsx';
 interface FormModalProps<Values extends object> {
   title: string;
   submitLabel: string;
+  isDestructive?: boolean;
   form: UseFormReturnType<Values>;
   /** The dialog closes when this resolves and shows the error when it rejects. */
   onSave: (values: Values) => Promise<unknown>;
@@ -21,6 +22,7 @@ interface FormModalProps<Values extends object> {
 export function FormModal<Values extends object>({
   title,
   submitLabel,
+  isDestructive = false,
   form,
   onSave,
   onClose,
@@ -56,7 +58,10 @@ export function FormModal<Values extends object>({
             <Button variant="default" onClick={requestClose}>
               Cancel
             </Button>
-            <Button type="submit" loading={form.submitting}>
+            <Button
+              type="submit"
+              color={isDestructive ? 'danger' : undefined}
+              loading={form.submitting}>
               {submitLabel}
             </Button>
           </Group>

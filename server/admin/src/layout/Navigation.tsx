@@ -1,32 +1,9 @@
 import {NavLink, Stack, Text} from '@mantine/core';
-import {useLocalStorage} from '@mantine/hooks';
-import {useEffect} from 'react';
 import {NavLink as RouterNavLink} from 'react-router';
 import {listPermittedPages, type ConsolePage} from '../pages/pages.ts';
 import {EventMenu} from './EventMenu.tsx';
-import {
-  getEventPath,
-  getOrganizationPath,
-  useOptionalEvent,
-  useOrganization,
-} from './scope.ts';
-
-/** The event in the URL, or else the one that was opened last. */
-function useSelectedEvent() {
-  const {organizationId, events} = useOrganization();
-  const routeEvent = useOptionalEvent();
-  const [lastEventId, setLastEventId] = useLocalStorage<string>({
-    key: `foyer.lastEventId.${organizationId}`,
-    getInitialValueInEffect: false,
-    sync: false,
-  });
-  useEffect(() => {
-    if (routeEvent) {
-      setLastEventId(routeEvent.id);
-    }
-  }, [routeEvent, setLastEventId]);
-  return routeEvent ?? events.find(({id}) => id === lastEventId) ?? events[0];
-}
+import {getEventPath, getOrganizationPath, useOrganization} from './scope.ts';
+import {useSelectedEvent} from './useSelectedEvent.ts';
 
 export function Navigation({onNavigate}: {onNavigate: () => void}) {
   const {organizationId, permissions} = useOrganization();

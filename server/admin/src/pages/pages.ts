@@ -1,8 +1,14 @@
 import {
   IconCalendarEvent,
   IconCalendarTime,
+  IconChartBar,
   IconCreditCard,
   IconDiscount,
+  IconFileExport,
+  IconFileImport,
+  IconGiftCard,
+  IconHistory,
+  IconReceipt,
   IconSettings,
   IconTicket,
   IconUsers,
@@ -24,6 +30,26 @@ export interface ConsolePage {
 
 /** In sidebar order. A scope opens on its first permitted page. */
 export const PAGES: ConsolePage[] = [
+  {
+    scope: 'event',
+    path: 'reports',
+    permission: 'view_reports',
+    link: {label: 'Reports', icon: IconChartBar},
+    Component: lazy(() => import('./reports/ReportsPage.tsx')),
+  },
+  {
+    scope: 'event',
+    path: 'orders',
+    permission: 'view_reports',
+    link: {label: 'Orders', icon: IconReceipt},
+    Component: lazy(() => import('./orders/OrdersPage.tsx')),
+  },
+  {
+    scope: 'event',
+    path: 'orders/:orderId',
+    permission: 'view_reports',
+    Component: lazy(() => import('./orders/OrderPage.tsx')),
+  },
   {
     scope: 'event',
     path: 'ticket-types',
@@ -54,6 +80,26 @@ export const PAGES: ConsolePage[] = [
   },
   {
     scope: 'event',
+    path: 'imports',
+    permission: 'manage_settings',
+    link: {label: 'Import', icon: IconFileImport},
+    Component: lazy(() => import('./imports/ImportsPage.tsx')),
+  },
+  {
+    scope: 'event',
+    path: 'imports/:importId',
+    permission: 'manage_settings',
+    Component: lazy(() => import('./imports/ImportPage.tsx')),
+  },
+  {
+    scope: 'event',
+    path: 'export',
+    permission: 'view_reports',
+    link: {label: 'Export', icon: IconFileExport},
+    Component: lazy(() => import('./exports/ExportPage.tsx')),
+  },
+  {
+    scope: 'event',
     path: 'settings',
     permission: 'manage_settings',
     link: {label: 'Settings', icon: IconSettings},
@@ -71,6 +117,20 @@ export const PAGES: ConsolePage[] = [
     path: 'new-event',
     permission: 'manage_settings',
     Component: lazy(() => import('./events/NewEventPage.tsx')),
+  },
+  {
+    scope: 'organization',
+    path: 'vouchers',
+    permission: 'view_reports',
+    link: {label: 'Vouchers', icon: IconGiftCard},
+    Component: lazy(() => import('./vouchers/VouchersPage.tsx')),
+  },
+  {
+    scope: 'organization',
+    path: 'audit-log',
+    permission: 'view_reports',
+    link: {label: 'Audit log', icon: IconHistory},
+    Component: lazy(() => import('./audit/AuditLogPage.tsx')),
   },
   {
     scope: 'organization',

@@ -90,3 +90,13 @@ h1 {
   font-variant-numeric: tabular-nums;
   white-space: nowrap;
 }
+
+/* Content that stays visible while its replacement loads. */
+.refreshable[aria-busy='true'] {
+  opacity: 0.6;
+  transition: opacity 150ms 150ms;
+}
+
+.nowrap {
+  white-space: nowrap;
+}

@@ -4,6 +4,15 @@ export function formatMoney(cents: number, currency: string): string {
   return (cents / 100).toLocaleString(LOCALE, {style: 'currency', currency});
 }
 
+/** For chart axes: "$12K". */
+export function formatCompactMoney(cents: number, currency: string): string {
+  return (cents / 100).toLocaleString(LOCALE, {
+    style: 'currency',
+    currency,
+    notation: 'compact',
+  });
+}
+
 export function getCurrencySymbol(currency: string): string {
   return formatMoney(0, currency).replace(/[\d.\s]/g, '');
 }

@@ -27,10 +27,13 @@ import {uploadFile} from './uploadFile.ts';
 const config = {access: 'manage_settings'} as const;
 const tags = ['console'];
 
+/** Documents the body. Fastify has none to validate, since the handler streams it. */
+const FileSchema = Type.Unknown({description: 'CSV text in UTF-8.'});
+
 const uploadRoutes: Routes = async (app, {context: {pool}}) => {
-  // The handler streams the body from the raw request.
+  // The handler streams the raw request. Clients label CSV files with many media types.
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('text/csv', (_request, _body, done) => done(null));
+  app.addContentTypeParser('*', (_request, _body, done) => done(null));
 
   app.post(
     '/events/:eventId/imports',
@@ -39,10 +42,11 @@ const uploadRoutes: Routes = async (app, {context: {pool}}) => {
       schema: {
         operationId: 'uploadImport',
         summary: 'Upload a CSV file of tickets sold online',
-        description: `The body is the file, as text/csv: at most ${MAX_ROW_COUNT} rows and ${MAX_FILE_MEGABYTES} MB.`,
+        description: `The body is the file itself: at most ${MAX_ROW_COUNT} rows and ${MAX_FILE_MEGABYTES} MB.`,
         tags,
         params: EventParams,
         querystring: UploadQuerySchema,
+        body: {content: {'text/csv': {schema: FileSchema}}},
         response: {201: ImportSchema},
       },
     },

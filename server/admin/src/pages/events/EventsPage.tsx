@@ -1,4 +1,4 @@
-import {Anchor, Badge, Button} from '@mantine/core';
+import {Badge, Button} from '@mantine/core';
 import {IconCalendarEvent, IconPlus} from '@tabler/icons-react';
 import {Link, useNavigate} from 'react-router';
 import type {Schemas} from '../../api/client.ts';
@@ -6,6 +6,7 @@ import {DataTable, type Column} from '../../components/DataTable.tsx';
 import {EmptyState} from '../../components/EmptyState.tsx';
 import {Page} from '../../components/Page.tsx';
 import {PrimaryCell} from '../../components/PrimaryCell.tsx';
+import {RowLink} from '../../components/RowLink.tsx';
 import {useOrganization, usePermission} from '../../layout/scope.ts';
 import {formatNumber, formatTimezone} from '../../utils/format.ts';
 import {PROCESSOR_LABELS} from '../processorAccounts/processors.ts';
@@ -28,16 +29,7 @@ const COLUMNS: Column<EventSettings>[] = [
     header: 'Event',
     render: ({id, name, timezone}) => (
       <PrimaryCell
-        title={
-          <Anchor
-            component={Link}
-            to={id}
-            c="inherit"
-            inherit
-            onClick={event => event.stopPropagation()}>
-            {name}
-          </Anchor>
-        }
+        title={<RowLink to={id}>{name}</RowLink>}
         caption={formatTimezone(timezone)}
       />
     ),
