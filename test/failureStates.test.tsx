@@ -1,5 +1,4 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 import {membership} from '../dev/fake-api/fixtures';
 import {
   createListResponse,
@@ -10,6 +9,7 @@ import {
 } from '../dev/fake-api/responses';
 import {FakeDevice} from '../dev/fakeDevice';
 import {fakeApi, renderApp} from './renderApp';
+import {changeAppState} from './systemEvents';
 
 const OFFLINE_BANNER = 'Offline. Sales and check-in are paused.';
 const TICKET_TYPES = 'GET /events/*/ticket-types';
@@ -155,15 +155,8 @@ describe('server errors', () => {
 
 describe('background', () => {
   it('pauses polling until the app is in front again', async () => {
-    jest.mocked(AppState.addEventListener).mockClear();
     await renderApp();
     await screen.findByText('Weekend Pass');
-    const changeAppState = state =>
-      act(async () =>
-        jest
-          .mocked(AppState.addEventListener)
-          .mock.calls.forEach(([, listener]) => listener(state)),
-      );
 
     await changeAppState('background');
     await act(() => jest.advanceTimersByTimeAsync(120_000));

@@ -100,6 +100,7 @@ export async function renderApp({
   return {
     device,
     keystore,
+    keyValueStorage: services.keyValueStorage,
     getSavedState: () => JSON.parse(storage.get(STORAGE_KEY)!),
     /** Starts a new store over the same storage and keystore. */
     async restartApp() {
