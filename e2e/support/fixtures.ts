@@ -12,6 +12,8 @@ interface Fixtures {
   server: ServerClient;
   /** Also fails the test on an uncaught or reported error in the app. */
   app: AppDriver;
+  /** The app on another device, with its own storage. */
+  secondApp: AppDriver;
   /** Writes screenshots/<size>-<theme>/<name>.png. */
   saveScreenshot(name: string): Promise<void>;
 }
@@ -30,6 +32,12 @@ export const test = baseTest.extend<Fixtures>({
     }
     await provide(new AppDriver(page));
     expect(errors).toEqual([]);
+  },
+
+  secondApp: async ({browser}, provide) => {
+    const context = await browser.newContext();
+    await provide(new AppDriver(await context.newPage()));
+    await context.close();
   },
 
   saveScreenshot: async ({page}, provide, {project}) => {

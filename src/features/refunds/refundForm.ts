@@ -3,7 +3,7 @@ import type {RefundQuoteRequest} from '../../api/generatedApi';
 import {formatMoney} from '../../utils/money';
 import {parseAmount} from '../../utils/parseAmount';
 
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
 const AMOUNT_MESSAGES = {
   empty: 'Enter the amount to refund',
@@ -31,7 +31,7 @@ const fieldsSchema = z.object({
 
 export type RefundFormValues = z.infer<typeof fieldsSchema>;
 
-export interface RefundLimit {
+interface RefundLimit {
   refundableCents: number;
   currency: string;
 }

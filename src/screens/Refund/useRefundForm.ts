@@ -3,7 +3,12 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useForm, useWatch} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
-import type {CreateRefundApiArg, OrderRefunds} from '../../api/generatedApi';
+import type {
+  CreateRefundApiArg,
+  Order,
+  OrderRefunds,
+} from '../../api/generatedApi';
+import {listAvailableTickets} from '../../features/orders/tickets';
 import {
   createRefundFormSchema,
   parseRefundSelection,
@@ -16,7 +21,8 @@ import {
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useWorkspace} from '../../hooks/useWorkspace';
 
-export function useRefundForm(orderId: string, orderRefunds: OrderRefunds) {
+export function useRefundForm(order: Order, orderRefunds: OrderRefunds) {
+  const orderId = order.id;
   const navigation = useNavigation();
   const {currency} = useWorkspace().event;
   const limit = {refundableCents: orderRefunds.refundableCents, currency};
@@ -32,10 +38,15 @@ export function useRefundForm(orderId: string, orderRefunds: OrderRefunds) {
       reason: '',
     },
   });
-  const values = useWatch({
+  const enteredValues = useWatch({
     control: form.control,
     compute: (current: RefundFormValues) => current,
   });
+  // Another device can refund or exchange a ticket after it was chosen here.
+  const ticketIds = listAvailableTickets(order, orderRefunds)
+    .map(ticket => ticket.id)
+    .filter(id => enteredValues.ticketIds.includes(id));
+  const values = {...enteredValues, ticketIds};
 
   const {request, issue} = parseRefundSelection(values, limit);
   const isTyping = useDebouncedValue(values.amountText) !== values.amountText;

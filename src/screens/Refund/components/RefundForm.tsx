@@ -34,7 +34,7 @@ export function RefundForm({order, orderRefunds}: Props) {
   const navigation = useNavigation();
   const formatMoney = useFormatMoney();
   const isOffline = useIsOffline();
-  const controller = useRefundForm(order.id, orderRefunds);
+  const controller = useRefundForm(order, orderRefunds);
   const {form, values, quote, quoteQuery, creation} = controller;
   const unconfirmedRefund = useAppSelector(state =>
     selectUnconfirmedRefund(state, order.id),

@@ -1,0 +1,109 @@
+import type {AppDriver} from '../support/AppDriver.ts';
+import {createSale, openRefundForm, type Sale} from '../support/afterSale.ts';
+import {expect, test} from '../support/fixtures.ts';
+
+const APPROVAL_SALE = {
+  roles: ['box_office', 'supervisor', 'operations'],
+  events: [{refundNeedsApproval: true}],
+};
+
+async function openApprovals(app: AppDriver, sale: Sale) {
+  await app.openEvent(sale.scenario, 'supervisor');
+  await app.getButton('Approvals, 1 waiting').click();
+}
+
+test('a Box Office refund stays requested until a supervisor approves it', async ({
+  app,
+  secondApp,
+  server,
+}) => {
+  const sale = await createSale(server, APPROVAL_SALE);
+  await openRefundForm(app, sale, 'box_office');
+
+  await app.getButton('Request $50.00 refund').click();
+  await expect(app.getText('Awaiting supervisor')).toBeVisible();
+  expect(await sale.listRefunds()).toMatchObject([{status: 'requested'}]);
+
+  await openApprovals(secondApp, sale);
+  await secondApp.getButton('Approve, $50.00').click();
+  await expect(app.getText('Refund complete')).toBeVisible();
+  expect(await sale.listRefunds()).toMatchObject([{status: 'processed'}]);
+});
+
+test('the requester sees the note of a denial, and the order is unchanged', async ({
+  app,
+  secondApp,
+  server,
+}) => {
+  const sale = await createSale(server, APPROVAL_SALE);
+  await openRefundForm(app, sale, 'box_office');
+  await app.getButton('Request $50.00 refund').click();
+  await openApprovals(secondApp, sale);
+
+  await secondApp.getButton('Deny, $50.00').click();
+  await secondApp.getField('Note').fill('The show has started');
+  await secondApp.getButton('Deny refund').click();
+
+  await expect(app.getText('“The show has started”')).toBeVisible();
+  expect(await sale.getOrder()).toEqual(sale.order);
+});
+
+test('the header counts a request that arrives while a tab is open', async ({
+  app,
+  server,
+}) => {
+  const sale = await createSale(server, APPROVAL_SALE);
+  await app.openEvent(sale.scenario, 'supervisor');
+  await expect(app.getButton(/^Approvals$/)).toBeVisible();
+
+  await sale.createRefund();
+
+  await expect(app.getButton('Approvals, 1 waiting')).toBeVisible();
+});
+
+test('the approver who loses a race is told who decided', async ({
+  app,
+  page,
+  server,
+}) => {
+  const sale = await createSale(server, APPROVAL_SALE);
+  const refund = await sale.createRefund();
+  const {operations} = sale.scenario.logins;
+  await page.route('**/api/refunds/*/approve', async route => {
+    await server
+      .withLogin(operations)
+      .post(`/refunds/${refund.id}/deny`, {note: 'Too late'});
+    await route.continue();
+  });
+  await openApprovals(app, sale);
+
+  await app.getButton('Approve, $50.00').click();
+
+  await expect(app.getText('Another approver got there first')).toBeVisible();
+  await expect(app.getText(`Denied by ${operations.email}`)).toBeVisible();
+  expect(await sale.listProcessorRefunds()).toEqual([]);
+});
+
+for (const [buttonName, destination] of [
+  ['Retry card', 'card'],
+  ['Issue voucher', 'voucher'],
+]) {
+  test(`an approver completes a failed refund with ${buttonName}`, async ({
+    app,
+    server,
+  }) => {
+    const sale = await createSale(server, {
+      roles: ['box_office', 'supervisor'],
+    });
+    await sale.setNextRefundOutcome('fail');
+    await sale.createRefund();
+    await openApprovals(app, sale);
+
+    await app.getButton(`${buttonName}, $50.00`).click();
+
+    await expect(app.getText('Approved by')).toBeVisible();
+    expect(await sale.listRefunds()).toMatchObject([
+      {status: 'processed', destination},
+    ]);
+  });
+}
