@@ -9,7 +9,8 @@ export interface JobPayloads {
   reconcile_payment: {paymentId: string};
   reconcile_refund: {refundId: string};
   send_sign_in_code: {email: string};
-  send_receipt: {orderId: string; email: string};
+  /** `ticketOffset` continues an order that needs several e-mails. */
+  send_receipt: {orderId: string; email: string; ticketOffset?: number};
   send_waiver: {ticketId: string; email: string};
   send_voucher: {voucherId: string; email: string};
   send_invitation: {orgId: string; email: string; invitedBy: string};

@@ -1,5 +1,5 @@
 import type {Context} from '../context.ts';
-import type {JobPayloads} from '../jobs/enqueueJob.ts';
+import {enqueueJob, type JobPayloads} from '../jobs/enqueueJob.ts';
 import {getOrderRow, listOrderTickets} from '../modules/orders/readQueries.ts';
 import {listOrderPayments} from '../modules/payments/readQueries.ts';
 import {renderInvitation} from './messages/invitation.ts';
@@ -20,18 +20,29 @@ import {
 
 export async function sendReceipt(
   {pool, mailer}: Context,
-  {orderId, email}: JobPayloads['send_receipt'],
+  {orderId, email, ticketOffset = 0}: JobPayloads['send_receipt'],
 ): Promise<void> {
   const {totals} = await getOrderRow(pool, orderId);
-  const content = await renderReceipt({
+  const receipt = {
     ...(await getReceiptHeader(pool, orderId)),
     totals,
     tickets: await listOrderTickets(pool, orderId),
     lines: await listReceiptLines(pool, orderId),
     payments: await listOrderPayments(pool, orderId),
     adjustments: await listAdjustments(pool, orderId),
-  });
+  };
+  const {content, nextTicketOffset} = await renderReceipt(
+    receipt,
+    ticketOffset,
+  );
   await mailer.sendMail({to: email, ...content});
+  if (nextTicketOffset !== undefined) {
+    await enqueueJob(pool, 'send_receipt', {
+      orderId,
+      email,
+      ticketOffset: nextTicketOffset,
+    });
+  }
 }
 
 export async function sendWaiver(

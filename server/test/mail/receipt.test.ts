@@ -59,6 +59,25 @@ describe('tickets', () => {
     expect(decodeQrImages(receipt)).toEqual([validTicket.qrToken]);
   });
 
+  test('a large order is split over e-mails that hold each ticket once', async () => {
+    const office = await createBoxOffice(server);
+    const lines = [
+      {ticketTypeId: office.ticketTypeId, quantity: 20},
+      {ticketTypeId: await office.addTicketType({name: 'Show'}), quantity: 12},
+    ];
+    const order = await office.sell({customerEmail, lines});
+
+    const receipts = (await inbox.receive()).toReversed();
+
+    expect(receipts).toMatchObject([
+      {subject: expect.stringContaining('tickets 1–30 of 32')},
+      {subject: expect.stringContaining('tickets 31–32 of 32')},
+    ]);
+    expect(receipts.flatMap(decodeQrImages)).toEqual(
+      order.tickets.map(ticket => ticket.qrToken),
+    );
+  });
+
   test('an automatically checked-in ticket is marked', async () => {
     const office = await createBoxOffice(server, {event: {autoCheckin: true}});
 

@@ -27,25 +27,29 @@ export interface Receipt extends ReceiptHeaderRow {
   adjustments: AdjustmentRow[];
 }
 
+/** Gmail hides the HTML beyond about 100 KB, and mail servers limit attachments. */
+const MAX_TICKETS_PER_EMAIL = 30;
+
 /** Leaves out refunded and exchanged tickets, whose codes no longer admit anyone. */
 function listLiveTickets({tickets, number}: Receipt) {
-  const liveTickets = tickets.flatMap(({qrToken, status, ...ticket}) =>
+  const liveTickets = tickets.flatMap(({qrToken, status, ...ticket}, offset) =>
     qrToken && (status === 'valid' || status === 'checked_in')
-      ? [{...ticket, qrToken, isCheckedIn: status === 'checked_in'}]
+      ? [{...ticket, qrToken, offset, isCheckedIn: status === 'checked_in'}]
       : [],
   );
   return liveTickets.map((ticket, index) => ({
     ...ticket,
+    position: index + 1,
     positionLabel: `Ticket ${index + 1} of ${liveTickets.length}`,
     contentId: `${ticket.id}@foyer`,
     filename: `${number}-ticket-${index + 1}.png`,
   }));
 }
 
+type LiveTicket = ReturnType<typeof listLiveTickets>[number];
+
 /** Renders one image at a time, so that a large order does not stall requests. */
-async function renderQrAttachments(
-  tickets: ReturnType<typeof listLiveTickets>,
-) {
+async function renderQrAttachments(tickets: LiveTicket[]) {
   const attachments = [];
   for (const {qrToken, contentId, filename} of tickets) {
     const content = await QRCode.toBuffer(qrToken, {width: QR_SIZE_PX * 2});
@@ -54,17 +58,35 @@ async function renderQrAttachments(
   return attachments;
 }
 
+/** For example "tickets", or "tickets 31–60 of 75" when `tickets` are not all live ones. */
+function describeContents(tickets: LiveTicket[], liveCount: number): string {
+  const [firstTicket] = tickets;
+  if (!firstTicket) {
+    return 'receipt';
+  }
+  const {position} = firstTicket;
+  const [noun, range] =
+    tickets.length === 1
+      ? ['ticket', position]
+      : ['tickets', `${position}–${position + tickets.length - 1}`];
+  return tickets.length === liveCount
+    ? noun
+    : `${noun} ${range} of ${liveCount}`;
+}
+
+/** `ticketOffset` indexes all of the order's tickets, so a refund between two e-mails skips none. */
 export async function renderReceipt(
   receipt: Receipt,
-): Promise<SendMailOptions> {
+  ticketOffset: number,
+): Promise<{content: SendMailOptions; nextTicketOffset?: number}> {
   const {number, eventName, organizationName, totals, currency} = receipt;
-  const tickets = listLiveTickets(receipt);
-  const hasTickets = tickets.length > 0;
-  const contents = hasTickets
-    ? tickets.length > 1
-      ? 'tickets'
-      : 'ticket'
-    : 'receipt';
+  const liveTickets = listLiveTickets(receipt);
+  const unsentTickets = liveTickets.filter(
+    ({offset}) => offset >= ticketOffset,
+  );
+  const tickets = unsentTickets.slice(0, MAX_TICKETS_PER_EMAIL);
+  const hasTickets = liveTickets.length > 0;
+  const contents = describeContents(tickets, liveTickets.length);
   const formatRows = (rows: AmountRow[]) =>
     rows.map(({label, amountCents}) => ({
       label,
@@ -90,5 +112,8 @@ export async function renderReceipt(
     ]),
     adjustments: formatRows(listAdjustmentRows(receipt.adjustments)),
   });
-  return {...content, attachments: await renderQrAttachments(tickets)};
+  return {
+    content: {...content, attachments: await renderQrAttachments(tickets)},
+    nextTicketOffset: unsentTickets[MAX_TICKETS_PER_EMAIL]?.offset,
+  };
 }
