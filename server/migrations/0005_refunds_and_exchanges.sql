@@ -107,7 +107,10 @@ UNION ALL
   FROM exchanges
   WHERE status = 'completed' AND difference_cents > 0
 UNION ALL
-  SELECT refund_parts.event_id, succeeded_at, kind, -refund_parts.amount_cents,
+  SELECT event_id, succeeded_at, kind, -amount_cents,
     requested_by, order_id, exchange_id, refund_id, payment_id
-  FROM refund_parts JOIN refunds ON refunds.id = refund_id
-  WHERE refund_parts.status = 'succeeded' AND kind <> 'late_charge';
+  FROM refund_parts, LATERAL (
+    -- OFFSET 0 keeps this a lookup per part. As a join, it is planned as a scan of all refunds.
+    SELECT kind, requested_by, order_id, exchange_id FROM refunds WHERE id = refund_id OFFSET 0
+  ) AS refund
+  WHERE status = 'succeeded' AND kind <> 'late_charge';

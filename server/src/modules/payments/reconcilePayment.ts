@@ -1,12 +1,11 @@
 import type {Context} from '../../context.ts';
 import type {Database} from '../../db/query.ts';
 import {enqueueJob} from '../../jobs/enqueueJob.ts';
+import {calculatePollDelay} from '../../jobs/pollDelay.ts';
 import {synchronizePayment} from './processorCalls.ts';
 import {markCancelRequested} from './queries.ts';
 import {getPayment, type PaymentRow} from './readQueries.ts';
 
-/** Longer than a processor call's timeout, so the first run does not overlap the first send. */
-const MIN_INTERVAL_SECONDS = 15;
 const MAX_INTERVAL_SECONDS = 300;
 
 /** Frees a reader whose phone never returned. Stripe's card prompt has no timeout of its own. */
@@ -20,10 +19,7 @@ export function scheduleReconciliation(
   paymentId: string,
   ageSeconds = 0,
 ): Promise<void> {
-  const delaySeconds = Math.min(
-    Math.max(ageSeconds / 4, MIN_INTERVAL_SECONDS),
-    MAX_INTERVAL_SECONDS,
-  );
+  const delaySeconds = calculatePollDelay(ageSeconds, MAX_INTERVAL_SECONDS);
   return enqueueJob(db, 'reconcile_payment', {paymentId}, {delaySeconds});
 }
 

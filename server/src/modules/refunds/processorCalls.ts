@@ -2,6 +2,7 @@ import pTimeout from 'p-timeout';
 import type {Context} from '../../context.ts';
 import {runTransaction, type Database} from '../../db/query.ts';
 import {enqueueJob} from '../../jobs/enqueueJob.ts';
+import {calculatePollDelay} from '../../jobs/pollDelay.ts';
 import {
   ProcessorError,
   type RefundOutcome,
@@ -22,8 +23,6 @@ import {
 /** Well within the app's 15-second timeout. A slower call continues and is still recorded. */
 const RESPONSE_DEADLINE_MS = 10_000;
 
-/** Longer than a processor call's timeout, so the first run does not overlap the first send. */
-const MIN_INTERVAL_SECONDS = 15;
 const MAX_INTERVAL_SECONDS = 60 * 60;
 
 /** A request with the previous `request_id` has timed out before one with the new id is sent. */
@@ -106,10 +105,7 @@ export function scheduleRefundReconciliation(
   refundId: string,
   ageSeconds = 0,
 ): Promise<void> {
-  const delaySeconds = Math.min(
-    Math.max(ageSeconds / 4, MIN_INTERVAL_SECONDS),
-    MAX_INTERVAL_SECONDS,
-  );
+  const delaySeconds = calculatePollDelay(ageSeconds, MAX_INTERVAL_SECONDS);
   return enqueueJob(db, 'reconcile_refund', {refundId}, {delaySeconds});
 }
 
