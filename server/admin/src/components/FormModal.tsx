@@ -1,7 +1,7 @@
 import {Button, Group, Modal, Stack, type ModalProps} from '@mantine/core';
 import type {UseFormReturnType} from '@mantine/form';
 import {useModals} from '@mantine/modals';
-import type {ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useFormSubmit} from '../hooks/useFormSubmit.ts';
 import {confirmDiscard} from '../utils/confirmAction.tsx';
 import {ErrorAlert} from './ErrorAlert.tsx';
@@ -34,6 +34,10 @@ export function FormModal<Values extends object>({
     await onSave(values);
     onClose();
   });
+
+  // Mantine returns the focus only when a dialog stays mounted after closing.
+  const [opener] = useState(document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus({preventScroll: true}), [opener]);
 
   function requestClose() {
     if (form.isDirty()) {

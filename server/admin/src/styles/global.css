@@ -100,3 +100,31 @@ h1 {
 .nowrap {
   white-space: nowrap;
 }
+
+/* Keeps a focused field clear of the fixed header and of a form's save bar. */
+html {
+  scroll-padding: 72px 0 112px;
+}
+
+.mantine-Modal-content {
+  border: 1px solid var(--foyer-border);
+}
+
+.mantine-Pill-root.mantine-Pill-root {
+  background: var(--mantine-color-accent-light);
+  color: var(--foyer-accent);
+  font-weight: 600;
+}
+
+.mantine-Avatar-image {
+  background: var(--foyer-surface-raised);
+}
+
+/* An unselected control needs 3:1 contrast with its surface. */
+.mantine-RadioIndicator-indicator:not([data-checked]) {
+  border-color: var(--foyer-neutral);
+}
+
+.mantine-Switch-input:not(:checked) + .mantine-Switch-track {
+  background: color-mix(in srgb, var(--foyer-neutral) 70%, transparent);
+}

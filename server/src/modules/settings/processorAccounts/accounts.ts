@@ -38,7 +38,7 @@ async function getAccount({pool}: Context, actor: Actor, accountId: string) {
 
 function isSandbox(credentials: ProcessorCredentials): boolean {
   return credentials.psp === 'stripe'
-    ? /^[sr]k_test_/.test(credentials.secretKey)
+    ? !/^[sr]k_live_/.test(credentials.secretKey)
     : credentials.environment === 'sandbox';
 }
 

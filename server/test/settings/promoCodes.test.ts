@@ -1,0 +1,106 @@
+import {describe, expect, test} from 'vitest';
+import {expectSuccess} from '../support/boxOffice.ts';
+import {useTestServer} from '../support/testServer.ts';
+import {createSettingsOffice, PROMO_CODE} from './settingsFixtures.ts';
+
+const server = useTestServer();
+
+async function createPromoCode(fields = {}) {
+  const office = await createSettingsOffice(server);
+  const itemPath = await office.createItem('promo-codes', {
+    ...PROMO_CODE,
+    ...fields,
+  });
+  const listPath = `${office.eventPath}/promo-codes`;
+  return {
+    ...office,
+    itemPath,
+    listPath,
+    listPromoCodes: () => office.listItems(listPath),
+    setArchived: isArchived =>
+      office.client.put(`${itemPath}/archive-state`, {isArchived}),
+  };
+}
+
+describe('promo code settings', () => {
+  test('a new code discounts a sale', async () => {
+    const {sell} = await createPromoCode({code: ' fan-10 '});
+
+    expect(await sell({promoCode: 'FAN10'})).toMatchObject({
+      billing: {totals: {totalCents: 4500}},
+    });
+  });
+
+  test('an update without usesLeft does not restore spent uses', async () => {
+    const {client, itemPath, sell, listPromoCodes} = await createPromoCode({
+      usesLeft: 5,
+    });
+    await sell({promoCode: 'FAN10'});
+
+    await expectSuccess(client.put(itemPath, {...PROMO_CODE, value: 20}));
+
+    expect(await listPromoCodes()).toMatchObject([
+      {value: 20, usesLeft: 4, useCount: 1},
+    ]);
+  });
+
+  test('an update with null usesLeft removes the limit', async () => {
+    const {client, itemPath, listPromoCodes} = await createPromoCode({
+      usesLeft: 5,
+    });
+
+    await expectSuccess(client.put(itemPath, {...PROMO_CODE, usesLeft: null}));
+
+    expect(await listPromoCodes()).toMatchObject([{usesLeft: null}]);
+  });
+
+  test('a past expiry marks the code as expired', async () => {
+    const {listPromoCodes} = await createPromoCode({
+      expiresAt: '2020-01-31T23:59',
+    });
+
+    expect(await listPromoCodes()).toMatchObject([
+      {expiresAt: '2020-01-31T23:59:00-08:00', isExpired: true},
+    ]);
+  });
+
+  test('a code that differs only in case and separators is refused', async () => {
+    const {client, listPath} = await createPromoCode();
+
+    expect(
+      await client.post(listPath, {...PROMO_CODE, code: 'fan 10'}),
+    ).toMatchObject({
+      status: 409,
+      body: {code: 'already_exists', field: 'code'},
+    });
+  });
+
+  test('a percentage above 100 is refused', async () => {
+    const {client, itemPath} = await createPromoCode();
+
+    expect(
+      await client.put(itemPath, {...PROMO_CODE, value: 101}),
+    ).toMatchObject({status: 400, body: {field: 'value'}});
+  });
+
+  test('a used code cannot be deleted', async () => {
+    const {client, itemPath, sell} = await createPromoCode();
+    await sell({promoCode: 'FAN10'});
+
+    expect(await client.delete(itemPath)).toMatchObject({
+      status: 409,
+      body: {code: 'in_use'},
+    });
+  });
+
+  test('an archived code cannot be restored while its text is in use again', async () => {
+    const {createItem, setArchived} = await createPromoCode();
+    await expectSuccess(setArchived(true));
+    await createItem('promo-codes', PROMO_CODE);
+
+    expect(await setArchived(false)).toMatchObject({
+      status: 409,
+      body: {code: 'already_exists'},
+    });
+  });
+});
