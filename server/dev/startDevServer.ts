@@ -1,4 +1,3 @@
-import cors from '@fastify/cors';
 import {loadConfig} from '../src/config.ts';
 import {migrateDatabase} from '../src/db/migrate.ts';
 import {createContext, startServer, type RunningServer} from '../src/server.ts';
@@ -16,16 +15,6 @@ import {seedEmptyDatabase} from './seed/seedDatabase.ts';
 
 /** Fixed, so that stored credentials survive a restart. It protects only fake ones. */
 const CREDENTIALS_KEY = Buffer.alloc(32, 'foyer-dev').toString('base64');
-
-/** The browser preview runs on another port of this machine. */
-const LOOPBACK_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
-
-const CORS_OPTIONS = {
-  origin: LOOPBACK_ORIGIN,
-  methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-  exposedHeaders: ['retry-after'],
-  maxAge: 600,
-};
 
 /** Starts the production server with a loopback inbox, fake processors and the /dev routes. */
 export async function startDevServer(
@@ -59,7 +48,6 @@ export async function startDevServer(
   }
 
   const server = await startServer(config, context, async app => {
-    await app.register(cors, CORS_OPTIONS);
     await app.register(devRoutes, {prefix: '/dev', context, inbox});
     await serveDevConsole(app);
   });
