@@ -83,6 +83,13 @@ module.exports = [
     files: ['App.tsx', 'src/**'],
     rules: {'no-console': 'error', 'react-native/no-color-literals': 'error'},
   },
+  // Navigators take render functions, such as `layout`, as props.
+  {
+    files: ['src/navigation/**'],
+    rules: {
+      'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
+    },
+  },
   {files: ['test/**'], languageOptions: {globals: {jest: 'readonly'}}},
   restrictImports(['App.tsx'], []),
   ...Object.entries(forbiddenImportsByLayer).map(([layer, forbiddenLayers]) =>

@@ -121,7 +121,7 @@ describe('sign-out', () => {
     await pressSignOut();
 
     expect(
-      screen.getByText('Signing out clears the cart (1 ticket).'),
+      screen.getByText('This clears 1 ticket from the cart.'),
     ).toBeOnTheScreen();
   });
 });

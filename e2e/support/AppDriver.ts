@@ -65,7 +65,11 @@ export class AppDriver {
   /** Taps a ticket type on Sell, or in the open sheet. */
   async addTicket(name: string) {
     // The open sheet comes last in the document.
-    await this.getButton(`${name}, `).last().click();
+    await this.page
+      .locator(`[role=button][aria-label^=${JSON.stringify(`${name}, `)}]`)
+      .filter({visible: true})
+      .last()
+      .click();
   }
 
   /** Shows `code` to the camera, once the camera is running. */

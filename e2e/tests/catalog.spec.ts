@@ -79,6 +79,27 @@ test.describe('at a convention', () => {
   });
 });
 
+test.describe('on a wide tablet', () => {
+  test.use({viewport: {width: 1180, height: 820}});
+
+  test('shows added tickets in a cart panel instead of the checkout bar', async ({
+    app,
+    server,
+  }) => {
+    await app.openEvent(
+      await server.createScenario({
+        events: [{ticketTypes: [{requiresHolder: true}]}],
+      }),
+    );
+
+    await app.addTicket('Day Pass');
+    await app.addTicket('Day Pass');
+
+    await expect(app.getButton('Pay $100.00')).toBeVisible();
+    await expect(app.getButton('Checkout')).toBeHidden();
+  });
+});
+
 test('shows initials when a guest’s photo fails to load', async ({
   app,
   server,

@@ -1,6 +1,5 @@
-import {selectCart, selectTicketCount} from '../features/cart/cartSlice';
+import {selectClearCartWarning} from '../features/cart/cartWarning';
 import {useAppSelector} from '../redux/hooks';
-import {formatCount} from '../utils/text';
 import {ConfirmDialog, type ConfirmDialogProps} from './ConfirmDialog';
 
 type Props = Pick<
@@ -10,15 +9,11 @@ type Props = Pick<
 
 /** Confirms an action that clears the cart as a side effect. */
 export function ClearCartDialog(props: Props) {
-  const ticketCount = useAppSelector(selectTicketCount);
-  const {checkout} = useAppSelector(selectCart);
-  const warning = checkout
-    ? ' A payment was started for it: check its result before charging again.'
-    : '';
+  const warning = useAppSelector(selectClearCartWarning);
   return (
     <ConfirmDialog
       {...props}
-      message={`This clears the cart, which holds ${formatCount(ticketCount, 'ticket')}.${warning}`}
+      message={warning}
       cancelLabel="Keep cart"
       isDestructive
     />

@@ -1,5 +1,5 @@
-import {StyleSheet, View} from 'react-native';
-import {spacing, useTheme} from '../styles';
+import {View} from 'react-native';
+import {createStyles, spacing, useTheme} from '../styles';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
 import {IconTile} from './IconTile';
@@ -16,6 +16,7 @@ interface Props {
 
 /** One choice in a picker list. */
 export function NavigationCard({icon, title, subtitle, ...cardProps}: Props) {
+  const styles = useStyles();
   const {colors} = useTheme();
   const {isSelected, isDisabled} = cardProps;
   return (
@@ -44,9 +45,9 @@ export function NavigationCard({icon, title, subtitle, ...cardProps}: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({colors}) => ({
   card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   // Greyed by color instead of opacity, because the subtitle explains why it is disabled.
-  disabledCard: {opacity: 1, backgroundColor: 'transparent'},
+  disabledCard: {opacity: 1, backgroundColor: colors.background},
   text: {flex: 1, gap: 2},
-});
+}));

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {selectTicketCount} from '../features/cart/cartSlice';
+import {selectClearCartWarning} from '../features/cart/cartWarning';
 import {signOut} from '../features/session/sessionThunks';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';
-import {formatCount} from '../utils/text';
 import {Button} from './Button';
 import {Notice} from './Notice';
 
@@ -10,6 +10,7 @@ import {Notice} from './Notice';
 export function SignOutButton() {
   const dispatch = useAppDispatch();
   const ticketCount = useAppSelector(selectTicketCount);
+  const warning = useAppSelector(selectClearCartWarning);
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (!isConfirming) {
@@ -27,10 +28,7 @@ export function SignOutButton() {
   // "Keep cart" takes the first button's position, so a double tap loses nothing.
   return (
     <>
-      <Notice
-        tone="warning"
-        message={`Signing out clears the cart (${formatCount(ticketCount, 'ticket')}).`}
-      />
+      <Notice tone="warning" message={warning} />
       <Button
         label="Clear and sign out"
         variant="danger"

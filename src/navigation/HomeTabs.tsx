@@ -58,6 +58,12 @@ export function HomeTabs() {
 
 const styles = StyleSheet.create({
   bar: {paddingTop: 3},
-  // The navigator's default weight would make Android look for another font file.
-  label: {...typography.tab, fontWeight: 'normal', marginHorizontal: -5},
+  label: {
+    ...typography.tab,
+    // The navigator's default weight would make Android look for another font file.
+    fontWeight: 'normal',
+    // Extends over the tab's padding, so that six labels fit in 360 points.
+    marginHorizontal: -5,
+    maxWidth: '120%',
+  },
 });
