@@ -138,3 +138,35 @@ describe('ticket search', () => {
     );
   });
 });
+
+describe('orders in different search blocks', () => {
+  let blockOffice;
+  const newestFirst = [];
+
+  beforeAll(async () => {
+    blockOffice = await createBoxOffice(server);
+    for (let index = 0; index < 35; index++) {
+      await server.query(
+        `SELECT setval(pg_get_serial_sequence('orders', 'sequence_number'), max(sequence_number) + 10000)
+         FROM orders`,
+      );
+      newestFirst.unshift(
+        await blockOffice.sell({holders: [{name: 'Li Wei'}]}),
+      );
+    }
+  });
+
+  test('are paged newest first', async () => {
+    const items = await listAllPages(blockOffice, 'orders', {query: 'wei'});
+
+    expect(items.map(({id}) => id)).toEqual(newestFirst.map(({id}) => id));
+  });
+
+  test('have their tickets paged newest first', async () => {
+    const items = await listAllPages(blockOffice, 'tickets', {query: 'wei'});
+
+    expect(items.map(({orderId}) => orderId)).toEqual(
+      newestFirst.map(({id}) => id),
+    );
+  });
+});

@@ -2,8 +2,31 @@ import {queryRowsUnprepared, type Database} from '../../db/query.ts';
 import {createPage, PAGE_SIZE} from '../../http/pagination.ts';
 import type {OrderListItem, OrderSearch, TicketListItem} from './schemas.ts';
 
-// These queries are planned per call: a rare word is best found through the
-// search index, and a common one by reading the newest orders.
+// Both sources give the orders of event $1 that match $2, newest first, up to the
+// sequence number $3 if it is not null. The queries that read them keep that order
+// through LATERAL joins and have no ORDER BY, which would read every match before LIMIT.
+
+const NEWEST_ORDERS = `
+  SELECT * FROM orders
+  WHERE event_id = $1 AND $2 = '' AND ($3::bigint IS NULL OR sequence_number <= $3)
+  ORDER BY sequence_number DESC`;
+
+/** See migrations/0006_search.sql. OFFSET 0 leaves the search index as the only one that applies. */
+const MATCHING_ORDERS = `
+  SELECT matches.*
+  FROM generate_series(
+    (SELECT get_search_block(least(max(sequence_number), $3)) FROM orders WHERE event_id = $1),
+    (SELECT get_search_block(min(sequence_number)) FROM orders WHERE event_id = $1),
+    -1
+  ) AS block,
+  LATERAL (
+    SELECT * FROM orders
+    WHERE build_scoped_vector(event_id, sequence_number, search_vector)
+      @@ build_search_query($2, build_search_scope($1, block))
+    ORDER BY sequence_number DESC
+    OFFSET 0
+  ) AS matches
+  WHERE event_id = $1 AND ($3::bigint IS NULL OR sequence_number <= $3)`;
 
 /** Newest first. An empty `query` matches every order. */
 export async function searchOrders(
@@ -11,6 +34,7 @@ export async function searchOrders(
   eventId: string,
   {query = '', status, channel, cursor}: OrderSearch,
 ) {
+  const maxSequenceNumber = cursor && Number(cursor) - 1;
   const rows = await queryRowsUnprepared<
     OrderListItem & {sequenceNumber: number}
   >(
@@ -25,15 +49,10 @@ export async function searchOrders(
          WHERE order_id = orders.id AND holder_name IS NOT NULL
          ORDER BY position LIMIT 1
        ) AS first_holder_name
-     FROM orders
-     WHERE event_id = $1
-       AND ($2 = '' OR search_vector @@ build_search_query($2))
-       AND ($3::bigint IS NULL OR sequence_number < $3)
-       AND ($5::text IS NULL OR status = $5)
-       AND ($6::text IS NULL OR channel = $6)
-     ORDER BY sequence_number DESC
-     LIMIT $4`,
-    [eventId, query, cursor, PAGE_SIZE + 1, status, channel],
+     FROM (${query ? MATCHING_ORDERS : NEWEST_ORDERS}) AS orders
+     WHERE ($4::text IS NULL OR status = $4) AND ($5::text IS NULL OR channel = $5)
+     LIMIT $6`,
+    [eventId, query, maxSequenceNumber, status, channel, PAGE_SIZE + 1],
   );
   return createPage(rows, row => row.sequenceNumber);
 }
@@ -52,22 +71,21 @@ export async function searchTickets(
     `SELECT tickets.id, order_id, number AS order_number, customer_email, holder_name,
        tickets.status, checked_in_at, sequence_number, position,
        (SELECT name FROM ticket_types WHERE id = ticket_type_id) AS ticket_type_name
-     FROM orders
-     CROSS JOIN LATERAL (
-       SELECT tsvector_to_array(build_search_vector(
-         string_agg(concat_ws(' ', holder_name, holder_email), ' ')
-       )) AS terms
-       FROM tickets WHERE order_id = orders.id
-     ) AS holders
-     JOIN tickets ON order_id = orders.id
-     WHERE orders.event_id = $1
-       AND search_vector @@ build_search_query($2)
-       AND ($3::bigint IS NULL OR (sequence_number <= $3 AND (sequence_number < $3 OR position > $4)))
-       AND (
-         ts_delete(search_vector, holders.terms)
-         || build_search_vector(concat_ws(' ', number, customer_email, holder_name, holder_email))
-       ) @@ build_search_query($2)
-     ORDER BY sequence_number DESC, position
+     FROM (${MATCHING_ORDERS}) AS orders,
+     LATERAL (
+       SELECT * FROM tickets
+       WHERE order_id = orders.id
+         AND ($3::bigint IS NULL OR sequence_number < $3 OR position > $4)
+         AND (
+           (
+             SELECT ts_delete(search_vector, tsvector_to_array(build_search_vector(
+               string_agg(concat_ws(' ', holder_name, holder_email), ' ')
+             ))) || build_search_vector(concat_ws(' ', number, customer_email))
+             FROM tickets WHERE order_id = orders.id
+           ) || build_search_vector(concat_ws(' ', holder_name, holder_email))
+         ) @@ (SELECT build_search_query($2))
+       ORDER BY position
+     ) AS tickets
      LIMIT $5`,
     [eventId, query, sequenceNumber, position, PAGE_SIZE + 1],
   );
