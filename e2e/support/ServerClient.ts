@@ -5,16 +5,17 @@ import type {ScenarioDefinition} from '../../server/dev/scenarios/schemas.ts';
 
 /** Calls the API and the dev entry point's control routes. Any status but 2xx throws. */
 export class ServerClient {
-  readonly url = process.env.E2E_SERVER_URL!;
+  readonly url: string;
   private readonly token?: string;
 
-  constructor(token?: string) {
+  constructor(token?: string, url = process.env.E2E_SERVER_URL!) {
+    this.url = url;
     this.token = token;
   }
 
   /** A client that is signed in as `login`. */
   withLogin(login: {token: string}) {
-    return new ServerClient(login.token);
+    return new ServerClient(login.token, this.url);
   }
 
   async send(method: string, path: string, body?: unknown) {

@@ -1,6 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import {test as baseTest, expect} from '@playwright/test';
 import {AppDriver} from './AppDriver.ts';
+import {ConsoleDriver} from './ConsoleDriver.ts';
 import {ServerClient} from './ServerClient.ts';
 
 const SCREENSHOT_DIRECTORY = fileURLToPath(
@@ -14,6 +15,8 @@ interface Fixtures {
   app: AppDriver;
   /** The app on another device, with its own storage. */
   secondApp: AppDriver;
+  /** The admin console. Also fails the test on an uncaught error or a CSP violation. */
+  admin: ConsoleDriver;
   /** Writes screenshots/<size>-<theme>/<name>.png. */
   saveScreenshot(name: string): Promise<void>;
 }
@@ -38,6 +41,18 @@ export const test = baseTest.extend<Fixtures>({
     const context = await browser.newContext();
     await provide(new AppDriver(await context.newPage()));
     await context.close();
+  },
+
+  admin: async ({page}, provide) => {
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(error.message));
+    page.on('console', message => {
+      if (message.text().includes('Content Security Policy')) {
+        errors.push(message.text());
+      }
+    });
+    await provide(new ConsoleDriver(page));
+    expect(errors).toEqual([]);
   },
 
   saveScreenshot: async ({page}, provide, {project}) => {

@@ -13,7 +13,7 @@ import {
   getDatabaseUrl,
 } from '../../server/dev/database/localDatabase.ts';
 
-const SERVER_DIRECTORY = fileURLToPath(
+export const SERVER_DIRECTORY = fileURLToPath(
   new URL('../../server', import.meta.url),
 );
 const PREVIEW_CONFIG_FILE = fileURLToPath(
@@ -21,7 +21,7 @@ const PREVIEW_CONFIG_FILE = fileURLToPath(
 );
 
 /** Runs the server's dev entry point on an ephemeral port and a new database. */
-async function startServer() {
+export async function startServer() {
   const databaseUrl = getDatabaseUrl(
     `foyer_e2e_${randomBytes(6).toString('hex')}`,
   );
@@ -63,7 +63,7 @@ async function startServer() {
       `The server exited with code ${child.exitCode} before it was ready.`,
     );
   }
-  return {url, stop};
+  return {url, databaseUrl, stop};
 }
 
 export default async function startServices() {

@@ -1,0 +1,121 @@
+import {expect, type Page} from '@playwright/test';
+import type {Scenario} from '../../server/dev/scenarios/createScenario.ts';
+
+export const CONSOLE_VIEWPORT = {width: 1280, height: 900};
+
+/** The dev server builds the console on its first request. */
+const FIRST_LOAD_TIMEOUT_MS = 80_000;
+
+/** The steps that tests share, on the admin console. */
+export class ConsoleDriver {
+  readonly page: Page;
+  private readonly serverUrl: string;
+
+  constructor(page: Page, serverUrl = process.env.E2E_SERVER_URL!) {
+    this.page = page;
+    this.serverUrl = serverUrl;
+  }
+
+  /** Opens `path` below /admin; signed in if `login` is given. */
+  async launch(login?: {token: string}, path = '/') {
+    await this.page.goto(`${this.serverUrl}/admin${path}`, {
+      timeout: FIRST_LOAD_TIMEOUT_MS,
+    });
+    if (login) {
+      await this.page.evaluate(
+        token => localStorage.setItem('foyer.sessionToken', token),
+        login.token,
+      );
+      await this.page.reload();
+    }
+  }
+
+  /** `role` defaults to the scenario's first login. */
+  openOrganizationPage(
+    scenario: Scenario,
+    path: string,
+    role = Object.keys(scenario.logins)[0],
+  ) {
+    return this.launch(
+      scenario.logins[role],
+      `/organizations/${scenario.organizationId}/${path}`,
+    );
+  }
+
+  /** Opens a page of the scenario's first event. */
+  openEventPage(scenario: Scenario, path: string, role?: string) {
+    return this.openOrganizationPage(
+      scenario,
+      `events/${scenario.events[0].id}/${path}`,
+      role,
+    );
+  }
+
+  async signIn({email, password}: {email: string; password: string}) {
+    await this.fillFields({'E-mail': email, Password: password});
+    await this.getButton('Sign in').click();
+  }
+
+  getNavigationLink(name: string) {
+    return this.page
+      .getByRole('navigation')
+      .getByRole('link', {name, exact: true});
+  }
+
+  getButton(name: string) {
+    return this.page.getByRole('button', {name, exact: true});
+  }
+
+  getField(label: string) {
+    return this.page
+      .getByLabel(label, {exact: true})
+      .and(this.page.locator('input:not([type=radio])'));
+  }
+
+  getHeading(name: string) {
+    return this.page.getByRole('heading', {name, exact: true});
+  }
+
+  getText(text: string | RegExp) {
+    return this.page.getByText(text).filter({visible: true});
+  }
+
+  getRow(text: string) {
+    return this.page.getByRole('row').filter({hasText: text});
+  }
+
+  getDialogButton(name: string) {
+    return this.page
+      .getByRole('dialog')
+      .last()
+      .getByRole('button', {name, exact: true});
+  }
+
+  /** `values` maps labels to text. */
+  async fillFields(values: Record<string, string>) {
+    for (const [label, value] of Object.entries(values)) {
+      await this.getField(label).fill(value);
+    }
+  }
+
+  async chooseOption(label: string, option: string) {
+    await this.getField(label).click();
+    await this.page.getByRole('option', {name: option, exact: true}).click();
+  }
+
+  async chooseMenuItem(menuName: string, item: string) {
+    await this.getButton(menuName).click();
+    await this.page.getByRole('menuitem', {name: item}).click();
+  }
+
+  chooseRowAction(rowName: string, action: string) {
+    return this.chooseMenuItem(`Actions for ${rowName}`, action);
+  }
+
+  /** Fills the open dialog, submits it and waits for it to close. */
+  async submitDialog(values: Record<string, string>, submitLabel = 'Save') {
+    await this.fillFields(values);
+    await this.getDialogButton(submitLabel).click();
+    await expect(this.page.getByRole('dialog')).toBeHidden();
+  }
+}
