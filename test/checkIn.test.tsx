@@ -81,6 +81,21 @@ describe('scanning', () => {
     expect(listScans()).toHaveLength(1);
   });
 
+  it('does not rescan a code that returned to view behind its result', async () => {
+    const device = await openCheckIn({result: 'refunded'});
+    await scanCode(device);
+    await screen.findByText('Refunded');
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    // A slow machine must not make the code count as absent.
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    await scanCode(device);
+
+    fireEvent.press(screen.getByText('Scan next'));
+    await scanCode(device);
+
+    expect(screen.getByText('Point at a ticket’s QR code')).toBeVisible();
+  });
+
   it('retries an unanswered scan with the same scanId', async () => {
     const device = await openCheckIn();
     fakeApi.setNextResponse(CHECK_INS, 'disconnect');

@@ -85,7 +85,7 @@ test('puts the holder’s name and e-mail on the ticket', async ({
   const scenario = await server.createScenario({events: [defineConvention()]});
   await openCart(app, scenario, ['Weekend Pass']);
   await app.getField(HOLDER_NAME).fill(' Priya Raman ');
-  await app.getButton('Add an e-mail for Weekend Pass').click();
+  await app.getButton('Add an e-mail for holder of Weekend Pass').click();
   await app
     .getField('Weekend Pass, holder e-mail (optional)')
     .fill('Priya@Example.com ');

@@ -1,9 +1,11 @@
 import type {Order} from '../api/generatedApi';
 import {useSendReceiptEmailMutation} from '../features/checkout/checkoutApi';
-import {EmailDialog, type EmailDialogProps} from './EmailDialog';
+import {EmailDialog} from './EmailDialog';
 
-interface Props extends Pick<EmailDialogProps, 'onSent' | 'onClose'> {
+interface Props {
   order: Order;
+  onSent(email: string): void;
+  onClose(): void;
 }
 
 export function EmailReceiptDialog({order, ...dialogProps}: Props) {

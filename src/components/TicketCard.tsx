@@ -15,26 +15,20 @@ import {Badge} from './Badge';
 import {Text} from './Text';
 
 const NOTCH_SIZE = 24;
+/** The white card around the code is its quiet zone. */
+const QR_CODE_SIZE = 184;
 
 interface Props {
   ticket: Ticket;
   /** Below the code, such as "Ticket 1 of 3". */
   caption?: string;
   width?: number;
-  /** The side of the QR code; the white card around it is its quiet zone. */
-  codeSize?: number;
   /** The color behind the card, which its notches show. Defaults to the screen's. */
   backgroundColor?: string;
 }
 
 /** A ticket with its QR code, black on white in both themes. */
-export function TicketCard({
-  ticket,
-  caption,
-  width,
-  codeSize = 184,
-  backgroundColor,
-}: Props) {
+export function TicketCard({ticket, caption, width, backgroundColor}: Props) {
   const styles = useStyles();
   const {event} = useWorkspace();
   const notchStyle = [styles.notch, backgroundColor ? {backgroundColor} : null];
@@ -77,7 +71,7 @@ export function TicketCard({
               accessible
               role="img"
               aria-label={`QR code for ${ticket.ticketTypeName}`}>
-              <QRCode value={ticket.qrToken} size={codeSize} />
+              <QRCode value={ticket.qrToken} size={QR_CODE_SIZE} />
             </View>
           )}
           {caption && <Text variant="caption">{caption}</Text>}

@@ -1,15 +1,16 @@
 import type {AppliedPromo, Order, Payment} from '../../api/generatedApi';
 
+export function describeCard({cardBrand, cardLast4}: Pick<Payment, 'cardBrand' | 'cardLast4'>): string {
+  return cardLast4 ? `${cardBrand ?? 'Card'} •••• ${cardLast4}` : 'Card';
+}
+
 /** "Visa •••• 4242", or "Voucher K7MP4QX9". */
 export function describePayment(payment: Payment): string {
-  const {method, voucherCode, cardBrand, cardLast4} = payment;
+  const {method, voucherCode, cardLast4} = payment;
   if (method === 'voucher') {
     return voucherCode ? `Voucher ${voucherCode}` : 'Voucher';
   }
-  if (cardLast4) {
-    return `${cardBrand ?? 'Card'} •••• ${cardLast4}`;
-  }
-  return method === 'external' ? 'Paid elsewhere' : 'Card';
+  return method === 'external' && !cardLast4 ? 'Paid elsewhere' : describeCard(payment);
 }
 
 /** "10% off", or "$5.00 off". */
@@ -26,8 +27,6 @@ export function describeTenders(order: Order, exchangeId: string | null) {
     .filter(payment => payment.exchangeId === exchangeId)
     .filter(payment => payment.status === 'succeeded')
     .map(describePayment);
-  const title = `Order ${order.number}`;
-  return tenders.length > 1
-    ? `${title}\n${tenders.join(' + ')}`
-    : [title, ...tenders].join(' · ');
+  const separator = tenders.length > 1 ? '\n' : ' · ';
+  return [`Order ${order.number}`, ...tenders].join(separator);
 }

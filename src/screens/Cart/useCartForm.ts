@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {CounterMethod} from '../../api/generatedApi';
 import type {TextFieldProps} from '../../components/TextField';
@@ -23,8 +23,13 @@ export function useCartForm() {
   const {haptics} = useServices();
   const cart = useAppSelector(selectCart);
   const cartQuote = useCartQuote();
-  const {scrollRef, contentRef, registerField, focusFirstField} =
-    useFieldFocus();
+  const {
+    scrollRef,
+    contentRef,
+    registerField,
+    focusFirstField,
+    revealFocusedField,
+  } = useFieldFocus();
   const [method, setMethod] = useState<CounterMethod>('card_present');
   /** The fields that were invalid when Pay was last pressed. */
   const [rejectedFields, setRejectedFields] = useState<string[]>([]);
@@ -33,6 +38,16 @@ export function useCartForm() {
   if (cartQuote.promoError) {
     errors.set(PROMO_CODE_FIELD, cartQuote.promoError);
   }
+
+  // The message appears below the field, which may be at the edge of the view.
+  const revealPromoError = useEffectEvent(() =>
+    revealFocusedField(PROMO_CODE_FIELD),
+  );
+  useEffect(() => {
+    if (cartQuote.promoError) {
+      revealPromoError();
+    }
+  }, [cartQuote.promoError]);
 
   function getFieldProps(field: string): Partial<TextFieldProps> {
     const fields = listFields(cart);

@@ -23,30 +23,39 @@ export function useFieldFocus() {
     };
   }
 
-  function focusField(field: string) {
-    const input = inputs.current.get(field);
-    if (!input || !contentRef.current) {
-      return;
-    }
+  function revealInput(input: TextInput) {
     const margin = Keyboard.isVisible()
       ? SCROLL_MARGINS.withKeyboard
       : SCROLL_MARGINS.withoutKeyboard;
-    input.focus();
-    input.measureLayout(contentRef.current, (_x, y) =>
-      scrollRef.current?.scrollTo({
-        y: Math.max(y - margin, 0),
-        animated,
-      }),
-    );
+    if (contentRef.current) {
+      input.measureLayout(contentRef.current, (_x, y) =>
+        scrollRef.current?.scrollTo({y: Math.max(y - margin, 0), animated}),
+      );
+    }
   }
 
   /** Focuses the first of `fields` that is on screen. */
   function focusFirstField(fields: string[]) {
-    const field = fields.find(name => inputs.current.get(name));
-    if (field) {
-      focusField(field);
+    const input = fields.map(field => inputs.current.get(field)).find(Boolean);
+    if (input) {
+      input.focus();
+      revealInput(input);
     }
   }
 
-  return {scrollRef, contentRef, registerField, focusFirstField};
+  /** Does nothing once the user has moved to another field. */
+  function revealFocusedField(field: string) {
+    const input = inputs.current.get(field);
+    if (input?.isFocused()) {
+      revealInput(input);
+    }
+  }
+
+  return {
+    scrollRef,
+    contentRef,
+    registerField,
+    focusFirstField,
+    revealFocusedField,
+  };
 }

@@ -1,6 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {CheckInResultModal} from '../../components/CheckInResultModal';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
@@ -49,6 +49,11 @@ export function CheckInScreen() {
     }
   }, [isInFront, keepAwake]);
 
+  /** A code that returns to view behind its own result is still the same scan. */
+  function submitCameraCode(code: string): boolean {
+    return code === scan?.request.qrToken || submitCode(code);
+  }
+
   /** A hardware scanner types into the search field when that has the focus. */
   function submitSearch(submittedText: string) {
     const token = findTrailingToken(submittedText);
@@ -85,7 +90,7 @@ export function CheckInScreen() {
         <Viewfinder
           isInFront={isInFront}
           isChecking={scan !== null && !isResultShown}
-          onFrame={code => handleFrame(code, submitCode)}
+          onFrame={code => handleFrame(code, submitCameraCode)}
         />
         <CheckInCountCard />
       </>

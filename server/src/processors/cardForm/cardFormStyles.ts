@@ -53,7 +53,7 @@ body {
 }
 form {
   display: flex; flex-direction: column; gap: 12px;
-  max-width: 520px; min-height: 100dvh; margin: 0 auto; padding: 12px 20px 20px;
+  max-width: 640px; min-height: 100dvh; margin: 0 auto; padding: 12px 20px 20px;
 }
 .fields { display: grid; grid-template-columns: 1fr 1fr; gap: 16px 12px; }
 .wide { grid-column: 1 / -1; }

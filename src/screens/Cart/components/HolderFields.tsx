@@ -42,7 +42,7 @@ export function HolderFields({line, holder, index, getFieldProps}: Props) {
         accessory={
           !isEmailShown && (
             <FieldButton
-              label={`Add an e-mail for ${line.name}, ${title.toLowerCase()}`}
+              label={`Add an e-mail for ${title.toLowerCase()} of ${line.name}`}
               icon="email-plus-outline"
               onPress={() => setIsEmailAdded(true)}
             />

@@ -27,6 +27,7 @@ export function HardwareScannerInput({onScan}: {onScan(code: string): void}) {
       aria-hidden
       autoFocus
       showSoftInputOnFocus={false}
+      disableKeyboardShortcuts
       caretHidden
       contextMenuHidden
       autoCapitalize="none"

@@ -3,7 +3,7 @@ import type {Ticket} from '../../../api/generatedApi';
 import {TicketCard} from '../../../components/TicketCard';
 import {sizes, spacing} from '../../../styles';
 
-const MAX_CARD_WIDTH = 300;
+const MAX_CARD_WIDTH = 288;
 
 /** Runs edge to edge, and shows part of the next ticket as a hint to swipe. */
 export function TicketCarousel({tickets}: {tickets: Ticket[]}) {
