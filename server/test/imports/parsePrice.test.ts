@@ -38,12 +38,16 @@ test.each([
   expect(parse('50.000', separator)).toEqual({cents});
 });
 
-test.each(['-5', '(5.00)', '5-', '19.9999', '1,2,3', '4.5E1', 'N/A', '$'])(
+test.each(['-5', '(5.00)', '5-', '19.9999', '1,2,3', 'N/A', '$'])(
   'refuses %s',
   text => {
     expect(parse(text).error).toContain('must be zero or more');
   },
 );
+
+test('names scientific notation as the cause', () => {
+  expect(parse('1.28E+03').error).toContain('scientific notation');
+});
 
 test('refuses another currency', () => {
   expect(parse('45,00 €').error).toContain('not an amount in USD');

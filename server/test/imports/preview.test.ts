@@ -117,6 +117,7 @@ describe('errors by row', () => {
     ['W-1,Day Pass,,,"1,234",B1', 'two ways'],
     ['W-1,Day Pass,,,5,1.23457E+12', 'reformatted as a number'],
     ['W-1,Day Pass,,,5,"1,23457E+12"', 'reformatted as a number'],
+    ['W-1,Day Pass,,,5,4.006.381.333', 'reformatted as a number'],
     ['9.87E+11,Day Pass,,,5,B1', 'Order number “9.87E+11” was reformatted'],
   ])('explains %j', async (line, error) => {
     expect(await listErrors(line)).toEqual([expect.stringContaining(error)]);

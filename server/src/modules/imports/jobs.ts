@@ -31,7 +31,7 @@ import {
 } from './rowQueries.ts';
 import {readRecords} from './storedFile.ts';
 
-const STAGING_BATCH_SIZE = 500;
+const STAGING_BATCH_SIZE = 250;
 
 /** The status that an import returns to when its job is rolled back. */
 const PREVIOUS_STATUSES = {

@@ -10,6 +10,8 @@ const AMOUNT_PATTERNS = {
 /** A thousand and something, or a number with three decimals. */
 const AMBIGUOUS_AMOUNT = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+const SCIENTIFIC_NOTATION = /\dE[+-]?\d/i;
+
 /** A currency symbol or code on either side of the number. */
 const CURRENCY_AND_NUMBER = /^([\p{L}\p{Sc}]*) ?(.*\d) ?([\p{L}\p{Sc}]*)$/u;
 
@@ -48,6 +50,11 @@ export function parsePrice(
   const label = (prefix + suffix).toUpperCase();
   if (label && !currencyLabels.includes(label)) {
     return {error: `Price “${text}” is not an amount in ${currencyLabels[0]}.`};
+  }
+  if (SCIENTIFIC_NOTATION.test(number)) {
+    return {
+      error: `Price “${text}” is in scientific notation and may be rounded. Format the column as a number with two decimals.`,
+    };
   }
   if (decimalSeparator === 'auto' && AMBIGUOUS_AMOUNT.test(number)) {
     return {

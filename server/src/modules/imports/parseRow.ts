@@ -19,7 +19,7 @@ const emailValidator = Compile(Email);
 
 /** How a spreadsheet rewrites a long number: 1.23457E+12, 1234567.0 or 1,234,567. */
 const REFORMATTED_NUMBER =
-  /^\d([.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$|^\d+[.,]0+$|^\d{1,3}(,\d{3})+$/i;
+  /^\d([.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$|^\d+[.,]0+$|^\d{1,3}([.,'’\u00a0\u202f]\d{3})+$/i;
 
 /** ="00123" and '00123 both keep a spreadsheet from reading a number. */
 const TEXT_MARKER = /^(?:="(.*)"|'(\d.*))$/;
@@ -95,7 +95,7 @@ function indexTicketTypes(
   return index;
 }
 
-/** A parsed row's `error` lists every problem in its cells. */
+/** A parsed row's `error` has one line for each problem in its cells. */
 export function createRowParser(
   {layout, mapping, currency}: ImportState,
   ticketTypes: ImportTicketType[],
@@ -124,7 +124,9 @@ export function createRowParser(
       .normalize('NFC');
     const email = readCell('email').toLowerCase();
     const barcode = readCell('barcode');
-    const priceText = truncateCell(collapseSpaces(readCell('price')));
+    const priceText = truncateCell(
+      collapseSpaces(readCell('price').normalize('NFKC')),
+    );
     const price = parsePrice(priceText, priceFormat);
 
     const errors = [
@@ -148,7 +150,7 @@ export function createRowParser(
       email: truncateCell(email) || null,
       priceCents: price.cents ?? null,
       barcode: truncateCell(barcode),
-      error: errors.filter(Boolean).join(' ') || null,
+      error: errors.filter(Boolean).join('\n') || null,
     };
   };
 }

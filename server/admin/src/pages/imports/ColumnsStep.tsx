@@ -146,7 +146,7 @@ export function ColumnsStep({id, layout, mapping}: Schemas['Import']) {
         <ErrorAlert error={error} />
         <Group justify="flex-end">
           <Button type="submit" loading={isPending}>
-            Preview
+            Show preview
           </Button>
         </Group>
       </Section>

@@ -3,6 +3,7 @@ import {IconAlertTriangle, IconCircleCheck} from '@tabler/icons-react';
 import {useState} from 'react';
 import {Link, useNavigate, useParams} from 'react-router';
 import {api, type Schemas} from '../../api/client.ts';
+import {queryClient} from '../../api/queryClient.ts';
 import {EmptyState} from '../../components/EmptyState.tsx';
 import {ErrorAlert} from '../../components/ErrorAlert.tsx';
 import {Money} from '../../components/Money.tsx';
@@ -122,8 +123,15 @@ export default function ImportPage() {
     },
   );
   const discard = api.useMutation('delete', '/imports/{importId}', {
+    // Refetching this page's queries would only report that the import is gone.
+    meta: {isReadOnly: true},
     onError: notifyError,
-    onSuccess: () => navigate('../imports'),
+    onSuccess() {
+      queryClient.removeQueries({
+        queryKey: ['get', '/events/{eventId}/imports'],
+      });
+      navigate('../imports', {replace: true});
+    },
   });
   const state = query.data;
   const canDiscard =

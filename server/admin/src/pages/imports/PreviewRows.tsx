@@ -12,7 +12,7 @@ type Row = Schemas['ImportRow'];
 function renderResult({error, isAlreadyImported}: Row) {
   if (error) {
     return (
-      <Text size="xs" c="danger" fw={600} w={280}>
+      <Text size="xs" c="danger" w={320} style={{whiteSpace: 'pre-line'}}>
         {error}
       </Text>
     );

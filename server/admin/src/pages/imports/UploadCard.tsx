@@ -55,7 +55,9 @@ export function UploadCard() {
       <ErrorAlert error={isTooLarge ? TOO_LARGE_PROBLEM : upload.error} />
       <Card
         padding={0}
-        bd={`1.5px dashed var(--foyer-${isDragging ? 'accent' : 'input-border'})`}
+        style={{
+          border: `2px dashed var(--foyer-${isDragging ? 'accent' : 'input-border'})`,
+        }}
         onDragOver={trackDrag}
         onDragLeave={trackDrag}
         onDrop={dropEvent => {

@@ -1,9 +1,8 @@
-import {useQueryClient} from '@tanstack/react-query';
 import {api, type Schemas} from '../../api/client.ts';
+import {queryClient} from '../../api/queryClient.ts';
 
 /** Starts checking the file with a new mapping. */
 export function usePreviewImport(importId: string) {
-  const queryClient = useQueryClient();
   const params = {path: {importId}};
   const {queryKey} = api.queryOptions('get', '/imports/{importId}', {params});
   const {mutate, isPending, error} = api.useMutation(

@@ -15,7 +15,11 @@ export function OrderHistory({orderId}: {orderId: string}) {
     <Section title="History">
       <QueryState query={query} skeleton={<Skeleton height={120} />}>
         {({items}) => (
-          <Timeline bulletSize={12} lineWidth={2}>
+          <Timeline
+            active={items.length}
+            color="var(--foyer-accent)"
+            bulletSize={12}
+            lineWidth={2}>
             {items.map(entry => (
               <Timeline.Item key={entry.id} mt={entry === items[0] ? 0 : 'md'}>
                 <Text size="sm" fw={700} lh={1} mb={4}>

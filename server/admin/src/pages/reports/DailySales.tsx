@@ -15,14 +15,11 @@ import {MovementTable} from './MovementTable.tsx';
 
 type Days = Schemas['SalesReport']['days'];
 
-const SERIES = [
-  {name: 'collected', label: 'Collected', color: 'var(--foyer-accent)'},
-  {name: 'returned', label: 'Returned', color: 'var(--foyer-danger)'},
-];
+const SERIES = [{name: 'netCents', label: 'Net', color: 'var(--foyer-accent)'}];
 
 /** Includes the days without sales, so that the axis is a calendar. */
 function listChartPoints(days: Days) {
-  const daysByDate = new Map(days.map(day => [day.date, day]));
+  const netByDate = new Map(days.map(day => [day.date, day.netCents]));
   const lastDate = days.at(-1)?.date ?? '';
   const points = [];
   for (
@@ -30,12 +27,7 @@ function listChartPoints(days: Days) {
     date && date <= lastDate;
     date = addDays(date, 1)
   ) {
-    const day = daysByDate.get(date);
-    points.push({
-      day: formatDay(date),
-      collected: day ? day.salesCents + day.exchangeCollectionsCents : 0,
-      returned: day ? day.refundsCents + day.exchangeCreditsCents : 0,
-    });
+    points.push({day: formatDay(date), netCents: netByDate.get(date) ?? 0});
   }
   return points;
 }
@@ -46,7 +38,7 @@ export function DailySales({days}: {days: Days}) {
 
   return (
     <Section
-      title="By day"
+      title="Net by day"
       actions={
         <SegmentedControl
           aria-label="View"
@@ -62,15 +54,14 @@ export function DailySales({days}: {days: Days}) {
           data={listChartPoints(days)}
           dataKey="day"
           series={SERIES}
-          withLegend
-          legendProps={{verticalAlign: 'bottom'}}
           tickLine="none"
           strokeDasharray="0"
           gridColor="var(--foyer-border)"
-          maxBarWidth={44}
+          maxBarWidth={56}
           barProps={{radius: [6, 6, 0, 0]}}
           valueFormatter={cents => formatMoney(cents, currency)}
           yAxisProps={{
+            niceTicks: 'snap125',
             tickFormatter: cents => formatCompactMoney(cents, currency),
           }}
         />
