@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import {expect, type Page} from '@playwright/test';
 import type {Scenario} from '../../server/dev/scenarios/createScenario.ts';
 
@@ -62,7 +63,7 @@ export class ConsoleDriver {
       .getByRole('link', {name, exact: true});
   }
 
-  getButton(name: string) {
+  getButton(name: string | RegExp) {
     return this.page.getByRole('button', {name, exact: true});
   }
 
@@ -82,6 +83,18 @@ export class ConsoleDriver {
 
   getRow(text: string) {
     return this.page.getByRole('row').filter({hasText: text});
+  }
+
+  /** The rows below a table's header. */
+  getRows(tableName: string) {
+    return this.page
+      .getByRole('table', {name: tableName, exact: true})
+      .locator('tbody tr');
+  }
+
+  /** A statistic or a line of a statement. */
+  getFigure(label: string) {
+    return this.page.getByRole('group', {name: label, exact: true});
   }
 
   getDialogButton(name: string) {
@@ -110,6 +123,29 @@ export class ConsoleDriver {
 
   chooseRowAction(rowName: string, action: string) {
     return this.chooseMenuItem(`Actions for ${rowName}`, action);
+  }
+
+  uploadFile(content: string | Buffer) {
+    return this.page.locator('input[type=file]').setInputFiles({
+      name: 'online.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(content),
+    });
+  }
+
+  /** Uploads, previews and commits a file that has no errors, from the Import page. */
+  async importFile(content: string) {
+    await this.uploadFile(content);
+    await this.getButton('Show preview').click();
+    await this.getButton(/^Import \d/).click();
+    await expect(this.getText(/^\d+ tickets? imported$/)).toBeVisible();
+  }
+
+  /** Downloads a dataset from the Export page and returns the file's text. */
+  async downloadExport(datasetLabel: string) {
+    const download = this.page.waitForEvent('download');
+    await this.getButton(`Download ${datasetLabel}`).click();
+    return readFile(await (await download).path(), 'utf8');
   }
 
   /** Fills the open dialog, submits it and waits for it to close. */
