@@ -1,5 +1,7 @@
+import {setImmediate} from 'node:timers/promises';
 import type {SendMailOptions} from 'nodemailer';
-import QRCode from 'qrcode';
+import {correction, generate, mode} from 'lean-qr';
+import {toPngBuffer} from 'lean-qr/extras/node_export';
 import type {Ticket} from '../../modules/orders/schemas.ts';
 import type {Payment} from '../../modules/payments/schemas.ts';
 import type {Quote} from '../../modules/pricing/schemas.ts';
@@ -48,12 +50,24 @@ function listLiveTickets({tickets, number}: Receipt) {
 
 type LiveTicket = ReturnType<typeof listLiveTickets>[number];
 
+const QR_MODES = [mode.numeric, mode.alphaNumeric, mode.ascii, mode.utf8];
+
+/** Has at least two pixels per displayed pixel, for high-density screens. */
+function renderQrPng(text: string): Buffer {
+  const code = generate(text, {
+    minCorrectionLevel: correction.M,
+    modes: QR_MODES,
+  });
+  const scale = Math.ceil((2 * QR_SIZE_PX) / code.size);
+  return Buffer.from(toPngBuffer(code, {off: [255, 255, 255], scale}));
+}
+
 /** Renders one image at a time, so that a large order does not stall requests. */
 async function renderQrAttachments(tickets: LiveTicket[]) {
   const attachments = [];
   for (const {qrToken, contentId, filename} of tickets) {
-    const content = await QRCode.toBuffer(qrToken, {width: QR_SIZE_PX * 2});
-    attachments.push({cid: contentId, filename, content});
+    attachments.push({cid: contentId, filename, content: renderQrPng(qrToken)});
+    await setImmediate();
   }
   return attachments;
 }
