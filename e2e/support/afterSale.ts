@@ -72,6 +72,38 @@ export async function createSale(
 
 export type Sale = Awaited<ReturnType<typeof createSale>>;
 
+/** An order paid with the scenario's first voucher, and the remainder by card. */
+export async function createMixedOrder(sale: Sale) {
+  const order = await sale.createUnpaidOrder();
+  const paymentsPath = `/orders/${order.id}/payment-intents`;
+  await sale.seller.post(paymentsPath, {
+    method: 'voucher',
+    voucherCode: sale.scenario.voucherCodes[0],
+  });
+  const payment = await sale.seller.post(paymentsPath, {
+    method: 'card_present',
+    readerId: sale.event.readers[0].id,
+  });
+  await expect
+    .poll(() => sale.seller.get(`/payment-intents/${payment.id}`))
+    .toMatchObject({status: 'succeeded'});
+  return order;
+}
+
+/** A cancelled order whose card the reader charged afterwards. */
+export async function createLateCharge(server: ServerClient, sale: Sale) {
+  const order = await sale.createUnpaidOrder();
+  await server.post(`${sale.merchantPath}/settings`, {readerOutcome: 'wait'});
+  const {id: paymentId} = await sale.seller.post(
+    `/orders/${order.id}/payment-intents`,
+    {method: 'card_present', readerId: sale.event.readers[0].id},
+  );
+  await sale.seller.post(`/orders/${order.id}/cancel`);
+  await server.post(`${sale.merchantPath}/payments/${paymentId}/approve`);
+  await server.post('/dev/jobs/reconcile_payment/run', {paymentId});
+  return order;
+}
+
 export async function openLookup(app: AppDriver, sale: Sale, role?: string) {
   await app.openEvent(sale.scenario, role);
   await app.openTab('Lookup');

@@ -1,5 +1,6 @@
 import {
   chooseOption,
+  createLateCharge,
   createSale,
   openLookup,
   openOrder,
@@ -192,4 +193,17 @@ test('an unpaid order can be cancelled', async ({app, page, server}) => {
     .click();
 
   await expect(app.getText(/^Order cancelled$/)).toBeVisible();
+});
+
+test('an order shows a late charge and its automatic refund', async ({
+  app,
+  server,
+}) => {
+  const sale = await createSale(server);
+  const order = await createLateCharge(server, sale);
+
+  await openOrder(app, {...sale, order});
+
+  await expect(app.getText(/^Late charge$/)).toBeVisible();
+  await expect(app.getButton('Late charge returned')).toContainText('Refunded');
 });

@@ -1,5 +1,6 @@
 import {
   chooseOption,
+  createMixedOrder,
   createSale,
   dropNextResponse,
   enterRefundAmount,
@@ -95,19 +96,7 @@ test('a card refund of an order paid partly by voucher shows the split first', a
   server,
 }) => {
   const sale = await createSale(server, {voucherAmountsCents: [3000]});
-  const order = await sale.createUnpaidOrder();
-  const paymentsPath = `/orders/${order.id}/payment-intents`;
-  await sale.seller.post(paymentsPath, {
-    method: 'voucher',
-    voucherCode: sale.scenario.voucherCodes[0],
-  });
-  const payment = await sale.seller.post(paymentsPath, {
-    method: 'card_present',
-    readerId: sale.event.readers[0].id,
-  });
-  await expect
-    .poll(() => sale.seller.get(`/payment-intents/${payment.id}`))
-    .toMatchObject({status: 'succeeded'});
+  const order = await createMixedOrder(sale);
 
   await openRefundForm(app, {...sale, order});
 

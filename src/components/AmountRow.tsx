@@ -17,7 +17,7 @@ interface Props {
   hasChevron?: boolean;
 }
 
-/** A title and caption that wrap, beside an amount that keeps its position. */
+/** A title and caption that wrap, beside an amount. */
 export function AmountRow({
   title,
   caption,
@@ -30,14 +30,16 @@ export function AmountRow({
   return (
     <View style={styles.row}>
       {leading}
-      <View style={styles.text}>
-        <Text variant="rowTitle">{title}</Text>
-        {caption ? <Text variant="caption">{caption}</Text> : null}
-        {badge && <View style={styles.badge}>{badge}</View>}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text variant="rowTitle">{title}</Text>
+          {caption ? <Text variant="caption">{caption}</Text> : null}
+          {badge && <View style={styles.badge}>{badge}</View>}
+        </View>
+        <Text variant="rowTitle" color={amountColor} isNumeric>
+          {amount}
+        </Text>
       </View>
-      <Text variant="rowTitle" color={amountColor} isNumeric>
-        {amount}
-      </Text>
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" />
@@ -49,7 +51,16 @@ export function AmountRow({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  text: {flex: 1, gap: 1},
+  // A very wide amount or large text moves the amount under the text.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: {flexGrow: 1, flexBasis: '56%', gap: 1},
   chevron: {marginHorizontal: -6},
   badge: {alignItems: 'flex-start', marginTop: spacing.xs},
 });

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {RefundDestination, RefundShare} from '../api/generatedApi';
 import {describeShare} from '../features/refunds/refundLabels';
 import {useFormatMoney} from '../hooks/useFormatMoney';
@@ -8,6 +8,8 @@ import {Icon} from './Icon';
 import {Section} from './Section';
 import {Text} from './Text';
 import {ValueRow} from './ValueRow';
+
+const MIN_OPTION_WIDTH = 130;
 
 interface Props {
   title: string;
@@ -29,6 +31,7 @@ export function DestinationPicker({
 }: Props) {
   const {colors} = useTheme();
   const formatMoney = useFormatMoney();
+  const optionWidth = MIN_OPTION_WIDTH * useWindowDimensions().fontScale;
   const cardNames = [...new Set(cards.map(describeShare))];
   const hasVoucherRemainder = shares.some(share => share.destination !== value);
   const options = [
@@ -60,7 +63,7 @@ export function DestinationPicker({
             isSelected={destination === value}
             isDisabled={isDisabled}
             onPress={() => onChange(destination)}
-            style={styles.option}>
+            style={[styles.option, {flexBasis: optionWidth}]}>
             <Icon
               name={icon}
               size={24}
@@ -92,7 +95,7 @@ export function DestinationPicker({
 }
 
 const styles = StyleSheet.create({
-  options: {flexDirection: 'row', gap: spacing.md},
-  option: {flex: 1, gap: 1, paddingVertical: 14},
+  options: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  option: {flexGrow: 1, gap: 1, paddingVertical: 14},
   shares: {gap: spacing.xs, paddingVertical: spacing.md},
 });

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {getProblem} from '../api/apiError';
 import {getErrorMessage} from '../api/errorMessages';
 import type {Refund} from '../api/generatedApi';
@@ -13,6 +13,8 @@ import {ErrorNotice} from './ErrorNotice';
 import {Notice} from './Notice';
 import {PromptDialog} from './PromptDialog';
 
+const MIN_BUTTON_WIDTH = 125;
+
 interface Props {
   refund: Refund;
   isCompact?: boolean;
@@ -21,6 +23,7 @@ interface Props {
 /** An approver's buttons for a requested or failed refund, and why a decision was refused. */
 export function RefundDecision({refund, isCompact}: Props) {
   const formatMoney = useFormatMoney();
+  const buttonWidth = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
   const isOffline = useIsOffline();
   const {sendDecision, pendingType, error} = useRefundDecision(refund.id);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -39,7 +42,7 @@ export function RefundDecision({refund, isCompact}: Props) {
       isDisabled: isOffline || pendingType !== undefined,
       onPress: () =>
         type === 'deny' ? setIsDialogOpen(true) : sendDecision({type}),
-      style: styles.button,
+      style: [styles.button, {flexBasis: buttonWidth}],
     };
   }
 
@@ -84,7 +87,7 @@ export function RefundDecision({refund, isCompact}: Props) {
       {isDialogOpen && (
         <PromptDialog
           title={`${denialLabel} ${amount} refund?`}
-          message={`The customer won’t get this money back. ${refund.requestedBy} sees your note.`}
+          message="The customer won’t get this money back. Your note goes on the order."
           confirmLabel={`${denialLabel} refund`}
           isDestructive
           field={{label: 'Note'}}
@@ -101,7 +104,12 @@ export function RefundDecision({refund, isCompact}: Props) {
 }
 
 const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
-  button: {flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.sm},
-  link: {width: '100%', marginTop: spacing.xs, marginBottom: -spacing.sm},
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
+  button: {flexGrow: 1, paddingHorizontal: spacing.sm},
+  link: {width: '100%', marginBottom: -spacing.sm},
 });

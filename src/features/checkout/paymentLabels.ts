@@ -1,6 +1,9 @@
 import type {AppliedPromo, Order, Payment} from '../../api/generatedApi';
 
-export function describeCard({cardBrand, cardLast4}: Pick<Payment, 'cardBrand' | 'cardLast4'>): string {
+export function describeCard({
+  cardBrand,
+  cardLast4,
+}: Pick<Payment, 'cardBrand' | 'cardLast4'>): string {
   return cardLast4 ? `${cardBrand ?? 'Card'} •••• ${cardLast4}` : 'Card';
 }
 
@@ -10,7 +13,9 @@ export function describePayment(payment: Payment): string {
   if (method === 'voucher') {
     return voucherCode ? `Voucher ${voucherCode}` : 'Voucher';
   }
-  return method === 'external' && !cardLast4 ? 'Paid elsewhere' : describeCard(payment);
+  return method === 'external' && !cardLast4
+    ? 'Paid elsewhere'
+    : describeCard(payment);
 }
 
 /** "10% off", or "$5.00 off". */

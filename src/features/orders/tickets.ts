@@ -22,10 +22,10 @@ export function describeTicketHold(
   return hold && HOLD_LABELS[hold.kind];
 }
 
-/** "Priya Raman · Checked in at 9:40 AM", or "Not used". */
+/** "Priya Raman · In at 9:40 AM", or "Not used". */
 export function describeTicketUse({holderName, checkedInAt}: Ticket): string {
   const use = checkedInAt
-    ? `Checked in at ${formatEventTimestamp(checkedInAt)}`
+    ? `In at ${formatEventTimestamp(checkedInAt)}`
     : 'Not used';
   return holderName ? `${holderName} · ${use}` : use;
 }

@@ -1,19 +1,12 @@
 import type {Refund, RefundShare, RefundTicket} from '../../api/generatedApi';
 import {formatEventTimestamp} from '../../utils/eventTime';
 import {formatCount} from '../../utils/text';
+import {describeCard} from '../checkout/paymentLabels';
 import {listTicketQuantities} from '../orders/tickets';
 
 /** "Visa •••• 4242" or "Voucher". */
-export function describeShare({
-  destination,
-  cardBrand,
-  cardLast4,
-}: RefundShare): string {
-  if (destination === 'voucher') {
-    return 'Voucher';
-  }
-  const brand = cardBrand ?? 'Card';
-  return cardLast4 ? `${brand} •••• ${cardLast4}` : brand;
+export function describeShare(share: RefundShare): string {
+  return share.destination === 'voucher' ? 'Voucher' : describeCard(share);
 }
 
 /** "To card", "To voucher" or "To card and voucher". */

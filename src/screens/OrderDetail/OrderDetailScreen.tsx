@@ -1,4 +1,9 @@
-import {RefreshControl} from 'react-native';
+import {
+  RefreshControl,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {getErrorMessage} from '../../api/errorMessages';
 import type {Order} from '../../api/generatedApi';
 import {Button} from '../../components/Button';
@@ -12,6 +17,7 @@ import {Text} from '../../components/Text';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {RootStackScreenProps} from '../../navigation/types';
+import {spacing} from '../../styles';
 import {formatEventDateTime} from '../../utils/eventTime';
 import {ExchangesSection} from './components/ExchangesSection';
 import {HistorySection} from './components/HistorySection';
@@ -21,6 +27,9 @@ import {PaymentsSection} from './components/PaymentsSection';
 import {RefundsSection} from './components/RefundsSection';
 import {TicketsSection} from './components/TicketsSection';
 import {useOrderDetail} from './useOrderDetail';
+
+/** Below this width, the order number has no room beside the longest status. */
+const MIN_HEADER_BADGE_WIDTH = 390;
 
 function describeOrder({customerEmail, createdAt, channel}: Order): string {
   return [
@@ -36,6 +45,8 @@ export function OrderDetailScreen({
   const isOffline = useIsOffline();
   const {orderQuery, history, orderRefunds, exchanges, error, refetch} =
     useOrderDetail(route.params.orderId);
+  const {width, fontScale} = useWindowDimensions();
+  const isBadgeInHeader = width / fontScale >= MIN_HEADER_BADGE_WIDTH;
   const refreshProps = usePullToRefresh(refetch);
   const pendingExchange = exchanges.find(({status}) => status === 'pending');
 
@@ -43,7 +54,9 @@ export function OrderDetailScreen({
     const badge = <OrderStatusBadge status={order.status} />;
     return (
       <Screen
-        header={<StackHeader title={order.number} action={badge} />}
+        header={
+          <StackHeader title={order.number} action={isBadgeInHeader && badge} />
+        }
         footer={
           <OrderActions
             order={order}
@@ -52,7 +65,10 @@ export function OrderDetailScreen({
           />
         }>
         <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
-          <Text color="textSecondary">{describeOrder(order)}</Text>
+          <View style={styles.summary}>
+            {!isBadgeInHeader && badge}
+            <Text color="textSecondary">{describeOrder(order)}</Text>
+          </View>
           {error && !isOffline && (
             <Notice
               tone="warning"
@@ -79,3 +95,7 @@ export function OrderDetailScreen({
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: {alignItems: 'flex-start', gap: spacing.sm},
+});

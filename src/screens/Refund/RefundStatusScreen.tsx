@@ -71,7 +71,7 @@ function describeStatus(refund: Refund, canApprove: boolean): Description {
       return {
         icon: 'cancel',
         title: 'Refund denied',
-        message: `“${denialNote}” — ${deniedBy}`,
+        message: `“${denialNote}”\n${deniedBy}`,
       };
     case 'failed':
       return {
@@ -124,7 +124,7 @@ export function RefundStatusScreen({
         }>
         <StatusMessage
           {...describeStatus(refund, canApprove)}
-          tone={tone}
+          tone={phase === 'denied' ? 'danger' : tone}
           amount={formatMoney(refund.amountCents)}
           isPulsing={phase === 'requested' || phase === 'sending'}
           isCompact>

@@ -60,8 +60,8 @@ export function ApprovalCard({refund: listedRefund, isListed}: ApprovalRow) {
         </View>
         <Text variant="rowTitle">{describeRefundSubject(refund)}</Text>
         <Text variant="caption">
-          {refund.orderNumber} · {refund.requestedBy} ·{' '}
-          {formatEventTimestamp(refund.createdAt)}
+          {refund.orderNumber} · {formatEventTimestamp(refund.createdAt)} ·{' '}
+          {refund.requestedBy}
         </Text>
         <Text variant="notice" style={styles.reason}>
           “{refund.reason}”

@@ -24,7 +24,11 @@ export function DifferenceBreakdown({quote}: {quote: ExchangeQuote}) {
         value={formatMoney(quote.priceDifferenceCents)}
       />
       {adjustments.map(({label, cents}) => (
-        <ValueRow key={label} label={label} value={formatMoney(cents)} />
+        <ValueRow
+          key={label}
+          label={label}
+          value={`${isCredit && cents > 0 ? '+' : ''}${formatMoney(cents)}`}
+        />
       ))}
       <Divider style={styles.divider} />
       <ValueRow

@@ -24,6 +24,7 @@ import {QuoteErrorNotice} from '../../../components/QuoteErrorNotice';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {useGetExchangeQuoteQuery} from '../../../features/exchanges/exchangesApi';
 import type {HolderFormValues} from '../../../features/exchanges/holderForm';
+import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
 import {useIsOffline} from '../../../hooks/useIsOffline';
 import {spacing, useTheme} from '../../../styles';
@@ -60,6 +61,10 @@ export function ReviewStep({
     exchangeQuoteRequest,
   });
 
+  // The delay keeps a double tap on the ticket type from also confirming the exchange.
+  const isQuoteSettled = useDebouncedValue(query.data !== undefined);
+  const canConfirm = isQuoteSettled && query.currentData && !query.isError;
+
   function confirmExchange({differenceCents}: ExchangeQuote) {
     return handleSubmit(holder =>
       onConfirm({
@@ -90,7 +95,7 @@ export function ReviewStep({
         <Button
           label={getButtonLabel(quote)}
           isLoading={creation.isLoading}
-          isDisabled={isOffline || query.isError || !query.currentData}
+          isDisabled={isOffline || !canConfirm}
           onPress={() => confirmExchange(quote)}
         />
       </ActionBar>

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Exchange, Order, OrderRefunds} from '../../../api/generatedApi';
 import {ActionBar} from '../../../components/ActionBar';
@@ -12,6 +12,9 @@ import {useIsOffline} from '../../../hooks/useIsOffline';
 import {useHasPermission} from '../../../hooks/useWorkspace';
 import {PendingActions} from './PendingActions';
 
+/** With larger text, the two labels no longer fit side by side on a phone. */
+const MAX_ROW_FONT_SCALE = 1.3;
+
 interface Props {
   order: Order;
   orderRefunds: OrderRefunds | undefined;
@@ -22,6 +25,7 @@ interface Props {
 export function OrderActions({order, orderRefunds, pendingExchange}: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
   const isOffline = useIsOffline();
   const canSell = useHasPermission('sell');
   const canExchange = useHasPermission('exchange');
@@ -40,7 +44,7 @@ export function OrderActions({order, orderRefunds, pendingExchange}: Props) {
 
   const hasTickets = listAvailableTickets(order, orderRefunds).length > 0;
   return (
-    <ActionBar isRow>
+    <ActionBar isRow={isRow}>
       {canExchange && hasTickets && (
         <Button
           label="Exchange"
@@ -48,7 +52,7 @@ export function OrderActions({order, orderRefunds, pendingExchange}: Props) {
           variant="secondary"
           isDisabled={isOffline}
           onPress={() => navigation.navigate('Exchange', {orderId: order.id})}
-          style={styles.button}
+          style={isRow && styles.button}
         />
       )}
       {canRefund && (
@@ -58,7 +62,7 @@ export function OrderActions({order, orderRefunds, pendingExchange}: Props) {
           variant="secondary"
           isDisabled={isOffline}
           onPress={() => navigation.navigate('Refund', {orderId: order.id})}
-          style={styles.button}
+          style={isRow && styles.button}
         />
       )}
     </ActionBar>

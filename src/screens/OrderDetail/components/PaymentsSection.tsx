@@ -22,7 +22,7 @@ import {useIsOffline} from '../../../hooks/useIsOffline';
 const METHODS: Record<PaymentMethod, {label: string; icon: IconName}> = {
   card_present: {label: 'Card reader', icon: 'credit-card-outline'},
   manual_card: {label: 'Entered by hand', icon: 'keyboard-outline'},
-  voucher: {label: 'Voucher', icon: 'gift-outline'},
+  voucher: {label: 'From its balance', icon: 'gift-outline'},
   external: {label: 'Online', icon: 'web'},
 };
 

@@ -19,6 +19,8 @@ import {sizes, spacing, useTheme} from '../../../styles';
 import {formatEventTimestamp} from '../../../utils/eventTime';
 import {UndoCheckInDialog} from './UndoCheckInDialog';
 
+const ICON_SIZE = 24;
+
 interface Props {
   ticket: Ticket;
   order: Order;
@@ -43,7 +45,10 @@ export function TicketRow({ticket, order, hold, onCheckIn}: Props) {
   const name = `${ticket.ticketTypeName}, ${holder}`;
   const titles = (
     <View style={styles.titles}>
-      <Text variant="rowTitle" color={isLive ? 'text' : 'textSecondary'}>
+      <Text
+        variant="rowTitle"
+        color={isLive ? 'text' : 'textSecondary'}
+        numberOfLines={4}>
         {ticket.ticketTypeName}
       </Text>
       <Text variant="caption">{holder}</Text>
@@ -90,19 +95,22 @@ export function TicketRow({ticket, order, hold, onCheckIn}: Props) {
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={styles.wrappingRow}>
         {isLive && ticket.qrToken ? (
           <Touchable
             aria-label={`${name}, ${hold ? `${hold}, ` : ''}show QR code`}
             onPress={() => setOverlay('code')}
-            style={[styles.row, styles.main]}>
-            <Icon name="qrcode" size={24} color={colors.accent} />
+            style={styles.main}>
+            <Icon name="qrcode" size={ICON_SIZE} color={colors.accent} />
             {titles}
           </Touchable>
         ) : (
-          titles
+          <View style={styles.main}>
+            {ticket.qrToken && <Icon name="qrcode-remove" size={ICON_SIZE} />}
+            {titles}
+          </View>
         )}
-        <View style={styles.status}>{renderStatus()}</View>
+        {renderStatus()}
       </View>
       {(canSendWaiver || canUndo) && (
         <View style={styles.links}>
@@ -114,10 +122,11 @@ export function TicketRow({ticket, order, hold, onCheckIn}: Props) {
         <Notice tone="success" message={`Waiver sent to ${waiverRecipient}`} />
       )}
       {overlay === 'code' && (
-        <BottomSheet label={order.number} title="Ticket" onClose={closeOverlay}>
+        <BottomSheet title="Ticket" onClose={closeOverlay}>
           <ScrollContent>
             <TicketCard
               ticket={ticket}
+              caption={`Order ${order.number}`}
               backgroundColor={colors.barBackground}
             />
           </ScrollContent>
@@ -143,14 +152,27 @@ export function TicketRow({ticket, order, hold, onCheckIn}: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  main: {flex: 1, minHeight: sizes.touchTarget},
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  main: {
+    flexGrow: 1,
+    flexBasis: '55%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   titles: {flex: 1, gap: 1},
-  status: {maxWidth: '45%'},
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.xl,
+    marginLeft: ICON_SIZE + spacing.md,
     marginVertical: -spacing.md,
   },
 });

@@ -123,6 +123,8 @@ export function RefundForm({order, orderRefunds}: Props) {
             <TextField
               ref={field.ref}
               label="Reason"
+              isLabelVisible
+              placeholder="Why is this refunded?"
               enterKeyHint="done"
               value={field.value}
               onChangeText={field.onChange}

@@ -111,11 +111,13 @@ export function RefundScope({order, orderRefunds, controller}: Props) {
               />
             )}
           />
-          <Text variant="caption">
-            {quote?.tickets.length
-              ? 'This is all that is left, so the tickets stop working.'
-              : `Up to ${refundableAmount}. The tickets stay valid.`}
-          </Text>
+          {!selectionError && (
+            <Text variant="caption">
+              {quote?.tickets.length
+                ? 'This is all that is left, so the tickets stop working.'
+                : `Up to ${refundableAmount}. The tickets stay valid.`}
+            </Text>
+          )}
         </>
       )}
     </>
