@@ -83,6 +83,23 @@ test('asks for a reader once and remembers it', async ({app, server}) => {
   await expect(app.getText('South Door')).toBeVisible();
 });
 
+test('uses the reader chosen in the account sheet', async ({app, server}) => {
+  await app.openEvent(await server.createScenario(TWO_READERS));
+  await app.getButton('Account').click();
+  await app.getButton('Card reader, Not chosen yet').click();
+  await app.getButton('South Door, Online').click();
+  await expect(app.getButton('Card reader, South Door')).toBeVisible();
+  await expect(app.getText('Choose a reader')).toBeHidden();
+  await app.getButton('Close').click();
+
+  await app.addTicket('Day Pass');
+  await app.getButton(/^Checkout/).click();
+  await payBy(app);
+
+  await expect(app.getText(READER_PROMPT)).toBeVisible();
+  await expect(app.getText('South Door')).toBeVisible();
+});
+
 test('moves a waiting payment to another reader', async ({app, server}) => {
   const scenario = await server.createScenario(TWO_READERS);
   await openCart(app, scenario);
