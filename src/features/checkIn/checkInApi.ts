@@ -2,6 +2,7 @@ import {
   generatedApi,
   type SearchTicketsApiResponse,
 } from '../../api/generatedApi';
+import {cursorPagination} from '../../api/pagination';
 
 export const checkInApi = generatedApi
   .enhanceEndpoints({
@@ -14,16 +15,12 @@ export const checkInApi = generatedApi
   })
   .injectEndpoints({
     endpoints: build => ({
-      // The generator has no infinite queries.
       searchTicketPages: build.infiniteQuery<
         SearchTicketsApiResponse,
         {eventId: string; query: string},
         string | null
       >({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: page => page.nextCursor,
-        },
+        infiniteQueryOptions: cursorPagination,
         query: ({queryArg: {eventId, query}, pageParam: cursor}) => ({
           url: `/events/${eventId}/tickets`,
           params: {query, cursor},

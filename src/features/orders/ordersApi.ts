@@ -3,6 +3,7 @@ import {
   type SearchOrdersApiArg,
   type SearchOrdersApiResponse,
 } from '../../api/generatedApi';
+import {cursorPagination} from '../../api/pagination';
 
 export const ordersApi = generatedApi
   .enhanceEndpoints({
@@ -21,10 +22,7 @@ export const ordersApi = generatedApi
         Omit<SearchOrdersApiArg, 'cursor'>,
         string | null
       >({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: page => page.nextCursor,
-        },
+        infiniteQueryOptions: cursorPagination,
         query: ({queryArg: {eventId, query}, pageParam: cursor}) => ({
           url: `/events/${eventId}/orders`,
           params: {query, cursor},

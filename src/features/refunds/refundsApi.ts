@@ -2,6 +2,7 @@ import {
   generatedApi,
   type ListRefundsApiResponse,
 } from '../../api/generatedApi';
+import {cursorPagination} from '../../api/pagination';
 
 /** Everything that a refund or an exchange can change. A refused request invalidates it too. */
 export const AFTER_SALE_TAGS = [
@@ -34,10 +35,7 @@ export const refundsApi = generatedApi
         {eventId: string},
         string | null
       >({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: page => page.nextCursor,
-        },
+        infiniteQueryOptions: cursorPagination,
         query: ({queryArg: {eventId}, pageParam: cursor}) => ({
           url: `/events/${eventId}/refunds`,
           params: {cursor},
