@@ -14,7 +14,8 @@ CREATE TABLE orders (
   total_cents int NOT NULL CHECK (total_cents >= 0),
   -- The PricingPolicy at the time of sale. Null for an online order.
   pricing_policy jsonb,
-  promo_code_id uuid REFERENCES promo_codes,
+  -- Deferred for the same reason as order_items.ticket_type_id.
+  promo_code_id uuid REFERENCES promo_codes DEFERRABLE INITIALLY DEFERRED,
   status text NOT NULL CHECK (
     status IN ('pending', 'paid', 'partially_refunded', 'refunded', 'failed')
   ),
@@ -37,7 +38,9 @@ CREATE INDEX ON orders (event_id, paid_at) WHERE paid_at IS NOT NULL;
 CREATE TABLE order_items (
   order_id uuid NOT NULL REFERENCES orders,
   position int NOT NULL,
-  ticket_type_id uuid NOT NULL REFERENCES ticket_types,
+  -- Deferred: the check shares a lock on the ticket type. Sales that hold it skip
+  -- the queue for the stock update, and all of them wake and retry at each commit.
+  ticket_type_id uuid NOT NULL REFERENCES ticket_types DEFERRABLE INITIALLY DEFERRED,
   price_cents int NOT NULL CHECK (price_cents >= 0),
   allocated_total_cents int NOT NULL CHECK (allocated_total_cents >= 0),
   holder_name text,
