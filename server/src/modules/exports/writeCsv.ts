@@ -1,11 +1,13 @@
+import {setImmediate} from 'node:timers/promises';
 import type {Options} from 'csv-stringify';
 import {stringify} from 'csv-stringify/sync';
-import type {Database} from '../../db/query.ts';
+import type pg from 'pg';
 import {
   BATCH_ROW_COUNT,
   DATASETS,
   listExportRows,
   type ExportCursor,
+  type ExportRow,
 } from './datasetQueries.ts';
 import type {ExportLink} from './linkQueries.ts';
 
@@ -17,6 +19,9 @@ const FORMATS = {
 
 /** Text that a spreadsheet would change: 00123, a long number, 12E5 and 3-14. */
 const CONVERTIBLE_TEXT = /^(0\d+|\d{12,}|\d+E\d+|\d+([-/]\d+){1,2})$/i;
+
+/** Rows formatted per turn of the event loop, so that check-ins do not wait for a whole batch. */
+const SLICE_ROW_COUNT = 10;
 
 function createCsvOptions({request}: ExportLink): Options {
   const {delimiter, decimalSeparator} = FORMATS[request.delimiter ?? 'comma'];
@@ -36,18 +41,27 @@ function createCsvOptions({request}: ExportLink): Options {
   };
 }
 
+async function formatRows(rows: ExportRow[], options: Options) {
+  let text = '';
+  for (let offset = 0; offset < rows.length; offset += SLICE_ROW_COUNT) {
+    await setImmediate();
+    text += stringify(rows.slice(offset, offset + SLICE_ROW_COUNT), options);
+  }
+  return text;
+}
+
 /**
  * Yields the file in batches. The next batch is read only once the client has
  * taken the previous one, and no connection is held in between.
  */
-export async function* writeCsv(db: Database, link: ExportLink) {
+export async function* writeCsv(pool: pg.Pool, link: ExportLink) {
   const options = createCsvOptions(link);
   yield stringify([], {...options, header: true, bom: true});
 
   let cursor: ExportCursor | undefined = [0, 0];
   while (cursor) {
-    const rows = await listExportRows(db, link, cursor);
-    yield stringify(rows, options);
+    const rows = await listExportRows(pool, link, cursor);
+    yield await formatRows(rows, options);
     const lastRow = rows[BATCH_ROW_COUNT - 1];
     cursor = lastRow && [lastRow.cursorMajor, lastRow.cursorMinor];
   }
