@@ -53,6 +53,8 @@ export async function startInbox(requestedPort = 0): Promise<Inbox> {
       }, callback);
     },
   });
+  // A sender that stops in the middle of a message resets its connection, and resends later.
+  server.on('error', () => {});
   const listener = server.listen(requestedPort, '127.0.0.1');
   await once(listener, 'listening');
   const {port} = listener.address() as AddressInfo;
