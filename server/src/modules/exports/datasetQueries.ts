@@ -1,4 +1,5 @@
-import {queryRowsUnprepared, type Database} from '../../db/query.ts';
+import type pg from 'pg';
+import {queryRowsUnprepared, runTransaction} from '../../db/query.ts';
 import {buildPeriodCondition, listPeriodValues} from '../reports/period.ts';
 import type {ExportLink} from './linkQueries.ts';
 import type {ExportRequest} from './schemas.ts';
@@ -37,7 +38,8 @@ function buildOrderQuery(rowQuery: string): string {
     ORDER BY cursor_major, cursor_minor`;
 }
 
-const CARD = `nullif(concat_ws(' •••• ', coalesce(card_brand, CASE WHEN card_last4 IS NOT NULL THEN 'Card' END), card_last4), '')`;
+/** Null without a card. The prefix keeps a spreadsheet from dropping leading zeros. */
+const CARD = `coalesce(card_brand, 'Card') || ' •••• ' || card_last4`;
 
 const ORDERS: Dataset = {
   columns: {
@@ -76,7 +78,11 @@ const ORDERS: Dataset = {
          coalesce(-sum(amount_cents) FILTER (WHERE kind = 'refund'), 0) AS refunds_cents,
          coalesce(-sum(amount_cents) FILTER (WHERE kind = 'exchange_credit'), 0)
            AS exchange_credits_cents
-       FROM money_movements WHERE order_id = orders.id AND kind <> 'sale'
+       FROM money_movements
+       WHERE order_id = orders.id AND kind <> 'sale'
+         -- The view finds refunds through an index by their id, not by their order's.
+         AND (refund_id IS NULL
+           OR refund_id = ANY (ARRAY(SELECT id FROM refunds WHERE order_id = orders.id)))
      ) AS later
      WHERE ${buildPeriodCondition('paid_at')}`,
   ),
@@ -234,17 +240,21 @@ export const DATASETS: Record<ExportRequest['dataset'], Dataset> = {
 
 /** Returns up to BATCH_ROW_COUNT rows after `cursor`. */
 export function listExportRows(
-  db: Database,
+  pool: pg.Pool,
   {request, eventId, orgId, timezone}: ExportLink,
   cursor: ExportCursor,
 ) {
-  return queryRowsUnprepared<ExportRow>(
-    db,
-    `${DATASETS[request.dataset].query} LIMIT ${BATCH_ROW_COUNT}`,
-    [
-      request.dataset === 'audit_entries' ? orgId : eventId,
-      ...listPeriodValues(request, timezone),
-      ...cursor,
-    ],
-  );
+  return runTransaction(pool, async transaction => {
+    // Compiling a batch's query would take ten times as long as running it.
+    await transaction.query('SET LOCAL jit = off');
+    return queryRowsUnprepared<ExportRow>(
+      transaction,
+      `${DATASETS[request.dataset].query} LIMIT ${BATCH_ROW_COUNT}`,
+      [
+        request.dataset === 'audit_entries' ? orgId : eventId,
+        ...listPeriodValues(request, timezone),
+        ...cursor,
+      ],
+    );
+  });
 }
