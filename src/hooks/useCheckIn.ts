@@ -8,6 +8,7 @@ import {useServices} from './useServices';
 import {useWorkspace} from './useWorkspace';
 
 export const VALID_RESULT_DURATION_MS = 2000;
+const DISMISSAL_POSTPONEMENT_MS = 500;
 
 const HAPTICS_BY_TONE = {
   success: 'success',
@@ -21,6 +22,8 @@ export interface Scan {
   result?: CheckIn;
   error?: unknown;
   isRetrying?: boolean;
+  /** When a valid result dismisses itself. */
+  dismissAtMs?: number;
 }
 
 type ScanTarget = {qrToken: string} | {ticketId: string};
@@ -49,23 +52,41 @@ export function useCheckIn() {
   const dismissScan = useCallback(() => setScan(null), [setScan]);
 
   useEffect(() => {
-    if (scan?.result?.result === 'valid') {
-      const timer = setTimeout(dismissScan, VALID_RESULT_DURATION_MS);
+    if (scan?.dismissAtMs) {
+      const timer = setTimeout(dismissScan, scan.dismissAtMs - Date.now());
       return () => clearTimeout(timer);
     }
   }, [scan, dismissScan]);
 
-  async function sendScan(pendingScan: Scan) {
+  /** Returns null when offline or while another scan is open. */
+  function createScan(target: ScanTarget): Scan | null {
+    const request = {scanId: createUuid(), ...target};
+    const openScan = scanRef.current;
+    return isOffline || (openScan && !canReplaceScan(openScan, request))
+      ? null
+      : {request};
+  }
+
+  async function sendScan(pendingScan: Scan): Promise<Scan> {
     const {request} = pendingScan;
     setScan(pendingScan);
     const {data: result, error} = await checkInTicket({
       eventId: event.id,
       checkInRequest: request,
     });
+    return {request, result, error};
+  }
+
+  function showScan(answeredScan: Scan) {
+    const {result} = answeredScan;
     haptics.trigger(
       result ? HAPTICS_BY_TONE[describeCheckIn(result).tone] : 'error',
     );
-    setScan({request, result, error});
+    const dismissAtMs =
+      result?.result === 'valid'
+        ? Date.now() + VALID_RESULT_DURATION_MS
+        : undefined;
+    setScan({...answeredScan, dismissAtMs});
   }
 
   return {
@@ -73,18 +94,38 @@ export function useCheckIn() {
     dismissScan,
     /** Returns false when offline or while another scan is open. */
     checkIn(target: ScanTarget): boolean {
-      const request = {scanId: createUuid(), ...target};
-      const openScan = scanRef.current;
-      if (isOffline || (openScan && !canReplaceScan(openScan, request))) {
+      const newScan = createScan(target);
+      if (newScan) {
+        sendScan(newScan).then(showScan);
+      }
+      return newScan !== null;
+    },
+    /** Shows no result and resolves to false when no ticket has `qrToken`. */
+    async checkInIfKnown(qrToken: string): Promise<boolean> {
+      const newScan = createScan({qrToken});
+      if (!newScan) {
         return false;
       }
-      sendScan({request});
+      const answeredScan = await sendScan(newScan);
+      if (answeredScan.result?.result === 'not_found') {
+        dismissScan();
+        return false;
+      }
+      showScan(answeredScan);
       return true;
+    },
+    /** Keeps a valid result for at least `DISMISSAL_POSTPONEMENT_MS` more. */
+    postponeDismissal(): void {
+      const openScan = scanRef.current;
+      const dismissAtMs = Date.now() + DISMISSAL_POSTPONEMENT_MS;
+      if (openScan?.dismissAtMs && openScan.dismissAtMs < dismissAtMs) {
+        setScan({...openScan, dismissAtMs});
+      }
     },
     /** Keeps the `scanId`, so a check-in whose answer was lost is still reported as valid. */
     async retryScan(): Promise<void> {
       if (scanRef.current) {
-        await sendScan({...scanRef.current, isRetrying: true});
+        showScan(await sendScan({...scanRef.current, isRetrying: true}));
       }
     },
   };

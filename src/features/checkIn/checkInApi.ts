@@ -35,5 +35,6 @@ export const checkInApi = generatedApi
 export const {
   useCheckInTicketMutation,
   useGetCheckInCountsQuery,
+  useLazySearchTicketsQuery,
   useSearchTicketPagesInfiniteQuery,
 } = checkInApi;

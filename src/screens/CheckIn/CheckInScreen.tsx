@@ -7,14 +7,12 @@ import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import {SkeletonList} from '../../components/Skeleton';
 import {TabHeader} from '../../components/TabHeader';
-import {
-  createFrameFilter,
-  findTrailingToken,
-} from '../../features/checkIn/frameFilter';
+import {createFrameFilter} from '../../features/checkIn/frameFilter';
 import {selectIsAppActive} from '../../features/connection/selectIsAppActive';
 import {useCheckIn} from '../../hooks/useCheckIn';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useIsOffline} from '../../hooks/useIsOffline';
+import {useIsOverlayOpen} from '../../hooks/useOverlays';
 import {useServices} from '../../hooks/useServices';
 import {useAppSelector} from '../../redux/hooks';
 import {spacing} from '../../styles';
@@ -22,6 +20,7 @@ import {CheckInCountCard} from './components/CheckInCountCard';
 import {HardwareScannerInput} from './components/HardwareScannerInput';
 import {TicketResults} from './components/TicketResults';
 import {Viewfinder} from './components/Viewfinder';
+import {useHardwareScanner} from './useHardwareScanner';
 
 const MAX_SEARCH_LENGTH = 254;
 
@@ -30,8 +29,10 @@ export function CheckInScreen() {
   const {keepAwake} = useServices();
   const isOffline = useIsOffline();
   const isAppActive = useAppSelector(selectIsAppActive);
-  const isInFront = useIsFocused() && isAppActive;
+  const isOverlayOpen = useIsOverlayOpen();
+  const isInFront = useIsFocused() && isAppActive && !isOverlayOpen;
   const controller = useCheckIn();
+  const {submitCode, submitSearchText} = useHardwareScanner(controller);
   const [handleFrame] = useState(createFrameFilter);
   const [text, setText] = useState('');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
@@ -40,7 +41,6 @@ export function CheckInScreen() {
   const {scan} = controller;
   const isSearching = text.trim() !== '';
   const isResultShown = Boolean(scan?.result ?? scan?.error);
-  const submitCode = (qrToken: string) => controller.checkIn({qrToken});
 
   useEffect(() => {
     if (isInFront) {
@@ -50,16 +50,13 @@ export function CheckInScreen() {
   }, [isInFront, keepAwake]);
 
   /** A code that returns to view behind its own result is still the same scan. */
-  function submitCameraCode(code: string): boolean {
-    return code === scan?.request.qrToken || submitCode(code);
+  function submitCameraCode(qrToken: string): boolean {
+    return qrToken === scan?.request.qrToken || controller.checkIn({qrToken});
   }
 
-  /** A hardware scanner types into the search field when that has the focus. */
-  function submitSearch(submittedText: string) {
-    const token = findTrailingToken(submittedText);
-    if (token) {
+  async function submitSearch(submittedText: string) {
+    if (await submitSearchText(submittedText)) {
       setText('');
-      submitCode(token);
     }
   }
 
@@ -117,7 +114,11 @@ export function CheckInScreen() {
         {...controller}
         dismissLabel={scan?.request.qrToken ? 'Scan next' : 'Done'}
         onViewOrder={orderId => navigation.navigate('OrderDetail', {orderId})}>
-        <HardwareScannerInput onScan={submitCode} />
+        {/* Closing the modal while a code is being typed would truncate it. */}
+        <HardwareScannerInput
+          onScan={submitCode}
+          onType={controller.postponeDismissal}
+        />
       </CheckInResultModal>
     </Screen>
   );

@@ -4,8 +4,13 @@ import {StyleSheet, TextInput} from 'react-native';
 /** Long enough for the search field to report its focus, which unmounts this one. */
 const REFOCUS_DELAY_MS = 300;
 
+interface Props {
+  onScan(code: string): void;
+  onType?(): void;
+}
+
 /** An invisible field that receives what a Bluetooth or USB scanner types before Enter. */
-export function HardwareScannerInput({onScan}: {onScan(code: string): void}) {
+export function HardwareScannerInput({onScan, onType}: Props) {
   const inputRef = useRef<TextInput>(null);
   const [isBlurred, setIsBlurred] = useState(false);
 
@@ -34,6 +39,7 @@ export function HardwareScannerInput({onScan}: {onScan(code: string): void}) {
       autoCorrect={false}
       autoComplete="off"
       submitBehavior="submit"
+      onChangeText={onType}
       onFocus={() => setIsBlurred(false)}
       onBlur={() => setIsBlurred(true)}
       onSubmitEditing={({nativeEvent}) => {
