@@ -28,6 +28,6 @@ createRoot(document.getElementById('app')!).render(<App services={services} />);
 
 if (parameters.get('controls') !== 'hidden') {
   createRoot(document.getElementById('controls')!).render(
-    <DeviceControls device={device} />,
+    <DeviceControls device={device} apiBaseUrl={services.apiBaseUrl} />,
   );
 }

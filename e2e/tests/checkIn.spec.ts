@@ -86,6 +86,25 @@ test('admits a valid ticket after refusing a code that is no ticket', async ({
   await expect(app.getText('Welcome in')).toBeVisible();
 });
 
+test('scans the newest ticket from the preview’s Device menu', async ({
+  app,
+  server,
+  page,
+}) => {
+  const {event, order} = await openDoor(app, server);
+  await page.waitForFunction(
+    id => localStorage.getItem('foyer.rootState')?.includes(id),
+    event.id,
+  );
+  await page.goto(process.env.E2E_PREVIEW_URL!);
+  await expect(app.getText('Point at a ticket’s QR code')).toBeVisible();
+  await page.getByText('Device').click();
+
+  await app.getButton(`Scan ${order.number}`).click();
+
+  await expect(app.getText('Welcome in')).toBeVisible();
+});
+
 test('checks in a ticket found by its holder’s name', async ({app, server}) => {
   const {boxOffice, order} = await openDoor(app, server);
 

@@ -5,6 +5,7 @@ import {inboxRoutes} from './inboxRoutes.ts';
 import {jobRoutes} from './jobRoutes.ts';
 import {merchantRoutes} from './merchantRoutes.ts';
 import {scenarioRoutes} from './scenarioRoutes.ts';
+import {ticketRoutes} from './ticketRoutes.ts';
 
 const DEV_ROUTES = [
   pageRoutes,
@@ -12,6 +13,7 @@ const DEV_ROUTES = [
   merchantRoutes,
   inboxRoutes,
   jobRoutes,
+  ticketRoutes,
   portraitRoutes,
 ];
 
