@@ -2,6 +2,7 @@ import {fileURLToPath} from 'node:url';
 import {test as baseTest, expect} from '@playwright/test';
 import {AppDriver} from './AppDriver.ts';
 import {ConsoleDriver} from './ConsoleDriver.ts';
+import {emulateFontScale} from './largeText.ts';
 import {ServerClient} from './ServerClient.ts';
 
 const SCREENSHOT_DIRECTORY = fileURLToPath(
@@ -10,6 +11,7 @@ const SCREENSHOT_DIRECTORY = fileURLToPath(
 
 interface Fixtures {
   insets: {top: number; bottom: number};
+  fontScale: number;
   server: ServerClient;
   /** Also fails the test on an uncaught or reported error in the app. */
   app: AppDriver;
@@ -23,15 +25,19 @@ interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   insets: [{top: 0, bottom: 0}, {option: true}],
+  fontScale: [1, {option: true}],
 
   server: new ServerClient(),
 
-  app: async ({page, insets}, provide) => {
+  app: async ({page, insets, fontScale}, provide) => {
     const errors: Error[] = [];
     page.on('pageerror', error => errors.push(error));
     if (insets.top > 0) {
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+    }
+    if (fontScale !== 1) {
+      await emulateFontScale(page, fontScale);
     }
     await provide(new AppDriver(page));
     expect(errors).toEqual([]);

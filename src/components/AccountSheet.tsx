@@ -8,7 +8,7 @@ import {BottomSheet} from './BottomSheet';
 import {Card} from './Card';
 import {IconTile} from './IconTile';
 import {ReaderRow} from './ReaderRow';
-import {ReaderSheet} from './ReaderSheet';
+import {READER_SHEET_TITLE, ReaderSheetBody} from './ReaderSheet';
 import {ScrollContent} from './ScrollContent';
 import {SignOutButton} from './SignOutButton';
 import {ValueRow} from './ValueRow';
@@ -23,6 +23,16 @@ export function AccountSheet({email, onClose}: Props) {
   const {appVersion} = useServices();
   const membership = useContext(WorkspaceContext)?.membership;
   const [isChoosingReader, setIsChoosingReader] = useState(false);
+
+  // One Modal serves both steps: iOS keeps the outer of two nested Modals on
+  // screen when both unmount at once, as they do when the session expires.
+  if (isChoosingReader) {
+    return (
+      <BottomSheet title={READER_SHEET_TITLE} onClose={onClose}>
+        <ReaderSheetBody onClose={() => setIsChoosingReader(false)} />
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet
       title="Account"
@@ -44,9 +54,6 @@ export function AccountSheet({email, onClose}: Props) {
           <ReaderRow onPress={() => setIsChoosingReader(true)} />
         )}
       </ScrollContent>
-      {isChoosingReader && (
-        <ReaderSheet onClose={() => setIsChoosingReader(false)} />
-      )}
     </BottomSheet>
   );
 }

@@ -1,6 +1,7 @@
-import {useMemo, type ReactNode} from 'react';
+import {useEffect, useMemo, type ReactNode} from 'react';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   PanResponder,
@@ -11,6 +12,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useEntranceAnimation} from '../hooks/useEntranceAnimation';
+import {useOverlayRegistration} from '../hooks/useOverlays';
 import {useReduceMotion} from '../hooks/useReduceMotion';
 import {
   ANIMATION_DURATION_MS,
@@ -50,6 +52,10 @@ export function BottomSheet({
   const {height} = useWindowDimensions();
   const duration = useReduceMotion() ? 0 : ANIMATION_DURATION_MS;
   const progress = useEntranceAnimation();
+  useOverlayRegistration();
+
+  // KeyboardAvoidingView does not react to a keyboard that is already open.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const {close, panHandlers} = useMemo(() => {
     const animateTo = (toValue: number, onEnd?: () => void) =>

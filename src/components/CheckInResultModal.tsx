@@ -15,6 +15,7 @@ import type {CheckIn} from '../api/generatedApi';
 import {describeCheckIn} from '../features/checkIn/checkInResults';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import type {CheckInController} from '../hooks/useCheckIn';
+import {useIsOverlayOpen} from '../hooks/useOverlays';
 import {useRingSize} from '../hooks/useRingSize';
 import {radii, scanResultColors, spacing, useTheme, withAlpha} from '../styles';
 import {ActionBar} from './ActionBar';
@@ -157,11 +158,14 @@ function FailureView({scan, dismissScan, retryScan}: Props) {
 /** The full-screen result of `useCheckIn`'s scan. Renders nothing until there is one. */
 export function CheckInResultModal(props: Props) {
   const {scan, dismissScan, children} = props;
-  if (!scan?.result && !scan?.error) {
+  const isOverlayOpen = useIsOverlayOpen();
+  if (isOverlayOpen || (!scan?.result && !scan?.error)) {
     return null;
   }
   return (
     <Modal
+      // An opaque Modal detaches the camera and the navigator from the iOS window.
+      transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

@@ -1,9 +1,22 @@
 import type {ReactNode} from 'react';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {Platform, useWindowDimensions, View} from 'react-native';
 import Dialog from 'react-native-dialog';
-import {createStyles, radii, spacing, withAlpha} from '../styles';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useOverlayRegistration} from '../hooks/useOverlays';
+import {useReduceMotion} from '../hooks/useReduceMotion';
+import {
+  ANIMATION_DURATION_MS,
+  createStyles,
+  radii,
+  spacing,
+  withAlpha,
+} from '../styles';
 import {Button} from './Button';
+import {ScrollContent} from './ScrollContent';
 import {Text} from './Text';
+
+/** The part of the window's height that an open keyboard covers at most. */
+const KEYBOARD_HEIGHT_RATIO = 0.48;
 
 export interface ConfirmDialogProps {
   title: string;
@@ -17,7 +30,8 @@ export interface ConfirmDialogProps {
   onCancel(): void;
   /** Content between the message and the buttons. */
   children?: ReactNode;
-  style?: StyleProp<ViewStyle>;
+  /** Keeps the dialog in the part of the window above the keyboard. */
+  hasTextField?: boolean;
 }
 
 /** Open while mounted. */
@@ -32,42 +46,65 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
   children,
-  style,
+  hasTextField,
 }: ConfirmDialogProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
+  const isMotionReduced = useReduceMotion();
+  useOverlayRegistration();
+
+  const keyboardHeight = hasTextField ? height * KEYBOARD_HEIGHT_RATIO : 0;
+  const bounds = {
+    maxHeight:
+      height -
+      insets.top -
+      Math.max(keyboardHeight, insets.bottom + spacing.xxl) -
+      spacing.lg,
+    // react-native-dialog avoids the keyboard on iOS only, and an edge-to-edge
+    // Android window does not resize for it.
+    marginBottom: Platform.select({android: keyboardHeight, default: 0}),
+  };
+
   return (
     <Dialog.Container
       visible
       useNativeDriver
+      animationDuration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
+      keyboardVerticalOffset={spacing.sm}
       onRequestClose={onCancel}
-      contentStyle={[styles.dialog, style]}
+      contentStyle={[styles.dialog, bounds]}
       blurStyle={styles.background}
       headerStyle={styles.header}>
-      <View style={styles.content}>
+      <ScrollContent
+        onAccessibilityEscape={onCancel}
+        alwaysBounceVertical={false}
+        style={styles.scroll}
+        contentContainerStyle={styles.content}>
         <Text role="heading" variant="subheading">
           {title}
         </Text>
         <Text color="textSecondary">{message}</Text>
         {children}
-        <View style={styles.buttons}>
-          <Button
-            label={cancelLabel}
-            variant="secondary"
-            isCompact
-            isDisabled={isLoading}
-            onPress={onCancel}
-            style={styles.button}
-          />
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isCompact
-            isLoading={isLoading}
-            isDisabled={isConfirmDisabled}
-            onPress={onConfirm}
-            style={styles.button}
-          />
-        </View>
+      </ScrollContent>
+      <View style={styles.buttons}>
+        <Button
+          label={cancelLabel}
+          variant="secondary"
+          isCompact
+          isDisabled={isLoading}
+          onPress={onCancel}
+          style={styles.button}
+        />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isCompact
+          isLoading={isLoading}
+          isDisabled={isConfirmDisabled}
+          onPress={onConfirm}
+          style={styles.button}
+        />
       </View>
     </Dialog.Container>
   );
@@ -86,12 +123,14 @@ const useStyles = createStyles(({colors}) => ({
   },
   background: {backgroundColor: colors.surface},
   header: {margin: 0},
-  content: {gap: spacing.md, padding: spacing.xl},
+  scroll: {flexGrow: 0},
+  content: {paddingTop: spacing.xl, paddingBottom: spacing.xs},
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    marginTop: spacing.xs,
+    padding: spacing.xl,
+    paddingTop: spacing.md,
   },
   button: {flexGrow: 1},
 }));

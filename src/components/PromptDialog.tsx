@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Platform, StyleSheet} from 'react-native';
 import type {ZodType} from 'zod';
 import {ConfirmDialog, type ConfirmDialogProps} from './ConfirmDialog';
 import {ErrorNotice} from './ErrorNotice';
@@ -37,10 +36,7 @@ export function PromptDialog({
   }
 
   return (
-    <ConfirmDialog
-      {...dialogProps}
-      onConfirm={submitText}
-      style={styles.dialog}>
+    <ConfirmDialog {...dialogProps} onConfirm={submitText} hasTextField>
       <TextField
         autoFocus
         isInset
@@ -55,9 +51,3 @@ export function PromptDialog({
     </ConfirmDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  // react-native-dialog avoids the keyboard on iOS only, and an edge-to-edge
-  // Android window does not resize for it.
-  dialog: {marginBottom: Platform.select({android: 260, default: 0})},
-});

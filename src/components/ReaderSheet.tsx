@@ -7,17 +7,25 @@ interface Props {
   onClose(): void;
 }
 
-export function ReaderSheet({onSelected, onClose}: Props) {
+export const READER_SHEET_TITLE = 'Choose a reader';
+
+export function ReaderSheetBody({onSelected, onClose}: Props) {
   return (
-    <BottomSheet title="Choose a reader" onClose={onClose}>
-      <View style={styles.list}>
-        <ReaderList
-          onSelected={readerId => {
-            onSelected?.(readerId);
-            onClose();
-          }}
-        />
-      </View>
+    <View style={styles.list}>
+      <ReaderList
+        onSelected={readerId => {
+          onSelected?.(readerId);
+          onClose();
+        }}
+      />
+    </View>
+  );
+}
+
+export function ReaderSheet(props: Props) {
+  return (
+    <BottomSheet title={READER_SHEET_TITLE} onClose={props.onClose}>
+      <ReaderSheetBody {...props} />
     </BottomSheet>
   );
 }

@@ -27,6 +27,7 @@ export function Stepper({
     <View style={[styles.stepper, styles[variant]]}>
       <Touchable
         aria-label={`Remove one ${itemName}`}
+        accessibilityValue={{text: `Quantity ${value}`}}
         onPress={() => onChange(value - 1)}
         style={styles.button}>
         <Icon name="minus" color={color} />
@@ -43,6 +44,7 @@ export function Stepper({
       </Text>
       <Touchable
         aria-label={`Add one ${itemName}`}
+        accessibilityValue={{text: `Quantity ${value}`}}
         disabled={value >= maxValue}
         onPress={() => onChange(value + 1)}
         style={styles.button}>

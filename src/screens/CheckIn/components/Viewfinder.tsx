@@ -15,7 +15,7 @@ const FRAME_PATH =
   'M99 77V89A10 10 0 0 1 89 99H77M23 99H11A10 10 0 0 1 1 89V77';
 
 interface Props {
-  /** False while another tab, screen or app is in front. */
+  /** False while another tab, screen, sheet or app is in front. */
   isInFront: boolean;
   isChecking: boolean;
   onFrame(code: string): void;
