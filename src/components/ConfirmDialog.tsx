@@ -7,6 +7,7 @@ import {useReduceMotion} from '../hooks/useReduceMotion';
 import {
   ANIMATION_DURATION_MS,
   createStyles,
+  opacities,
   radii,
   spacing,
   withAlpha,
@@ -71,6 +72,7 @@ export function ConfirmDialog({
       visible
       useNativeDriver
       animationDuration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
+      backdropOpacity={opacities.backdrop}
       keyboardVerticalOffset={spacing.sm}
       onRequestClose={onCancel}
       contentStyle={[styles.dialog, bounds]}

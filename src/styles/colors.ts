@@ -1,3 +1,5 @@
+import {opacities} from './metrics';
+
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
 
 interface ToneColors {
@@ -21,7 +23,7 @@ const sharedColors = {
   onAccentFill: '#FFFFFF',
   attention: '#F5B301',
   onAttention: '#1F1600',
-  backdrop: withAlpha('#000000', 0.6),
+  backdrop: withAlpha('#000000', opacities.backdrop),
   shadow: withAlpha('#000000', 0.25),
   white: '#FFFFFF',
   black: '#000000',

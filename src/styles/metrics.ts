@@ -22,6 +22,6 @@ export const sizes = {
   wideWindowWidth: 960,
 };
 
-export const opacities = {pressed: 0.7, disabled: 0.45};
+export const opacities = {pressed: 0.7, disabled: 0.45, backdrop: 0.6};
 
 export const ANIMATION_DURATION_MS = 200;
