@@ -1,10 +1,8 @@
 import {parseArgs} from 'node:util';
-import closeWithGrace from 'close-with-grace';
+import {registerShutdown} from '../src/shutdown.ts';
 import {exitOnStartupError} from '../src/startupError.ts';
 import {DEMO_LOGINS} from './logins.ts';
 import {startDevServer} from './startDevServer.ts';
-
-const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 function formatLogins(): string[] {
   return DEMO_LOGINS.map(
@@ -18,7 +16,7 @@ const shouldSeed = !flags['no-seed'];
 const startup = startDevServer(process.env, {shouldSeed});
 
 // A signal during startup waits for it, so that no database is left half seeded.
-closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS}, async ({err}) => {
+registerShutdown(async ({err}) => {
   if (err) {
     console.error(err);
   }

@@ -1,15 +1,12 @@
 import {fileURLToPath} from 'node:url';
-import closeWithGrace from 'close-with-grace';
 import {loadConfig} from './config.ts';
 import {serveConsole} from './console/serveConsole.ts';
 import {assertDatabaseMigrated} from './db/startupChecks.ts';
 import {createProcessor} from './processors/createProcessor.ts';
 import {readEnvironment} from './readEnvironment.ts';
 import {createContext, startServer} from './server.ts';
+import {registerShutdown} from './shutdown.ts';
 import {exitOnStartupError} from './startupError.ts';
-
-/** Longer than any request or processor call. */
-const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 /** The build writes the console beside this file. */
 const CONSOLE_DIRECTORY = fileURLToPath(new URL('admin', import.meta.url));
@@ -22,7 +19,7 @@ async function runServer(): Promise<void> {
     serveConsole(app, CONSOLE_DIRECTORY),
   );
 
-  closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS}, async ({err, signal}) => {
+  registerShutdown(async ({err, signal}) => {
     context.logger[err ? 'error' : 'info']({err, signal}, 'shutting down');
     await server.close();
   });
