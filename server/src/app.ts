@@ -31,6 +31,7 @@ import {registerApiReference} from './plugins/apiReference.ts';
 import {registerAuthorization} from './plugins/authorization.ts';
 import {registerErrorHandling, sendProblem} from './plugins/errorHandling.ts';
 import {registerOpenApi} from './plugins/openApi.ts';
+import {registerOverloadProtection} from './plugins/overload.ts';
 import {registerTimestamps} from './plugins/timestamps.ts';
 import {registerValidation} from './plugins/validation.ts';
 
@@ -94,6 +95,7 @@ export async function buildApp(
   await registerApiReference(app);
 
   await app.register(async api => {
+    registerOverloadProtection(api, context.pool);
     registerAuthorization(api, context.pool);
     api.addHook('onRequest', async (_request, reply) => {
       reply.header('cache-control', 'no-store');
