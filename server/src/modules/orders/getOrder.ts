@@ -32,8 +32,7 @@ function calculateAmountDue(order: OrderRow, payments: Payment[]): number {
   return order.totals.totalCents - sumAmounts(paidAmounts);
 }
 
-/** Without the sell permission, the order has no amounts, payments or QR tokens. */
-export async function getOrder(
+async function readOrder(
   db: Database,
   role: Role,
   orderId: string,
@@ -58,6 +57,18 @@ export async function getOrder(
     tickets,
     billing: {totals: order.totals, amountDueCents, payments},
   };
+}
+
+/** Without the sell permission, the order has no amounts, payments or QR tokens. */
+export async function getOrder(
+  db: Database,
+  role: Role,
+  orderId: string,
+): Promise<Order> {
+  const order = await readOrder(db, role, orderId);
+  const wasPaidDuringRead =
+    order.status === 'pending' && order.billing?.amountDueCents === 0;
+  return wasPaidDuringRead ? readOrder(db, role, orderId) : order;
 }
 
 export async function getOrderHistory(

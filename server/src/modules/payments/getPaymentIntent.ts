@@ -23,12 +23,17 @@ export async function getPaymentIntent(
   paymentId: string,
   origin: string,
 ): Promise<PaymentIntent> {
-  const payment = await getPayment(db, paymentId);
+  let payment = await getPayment(db, paymentId);
+  const payable = await getPayableState(db, payment);
+  if (payment.status === 'pending' && payable.status !== 'pending') {
+    // The payment's outcome was committed between the two reads.
+    payment = await getPayment(db, paymentId);
+  }
   const {cardFormToken, cancelReason} = payment;
   return {
     ...payment,
     cardFormUrl: cardFormToken && `${origin}/card-forms/${cardFormToken}`,
     isCancelRequested: cancelReason !== null,
-    payable: await getPayableState(db, payment),
+    payable,
   };
 }
