@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {createFakeCardToken} from '../../dev/processors/fakeCardToken.ts';
+import {storePendingReference} from '../../src/modules/payments/queries.ts';
 import {PROCESSOR_NAMES} from '../../src/processors/paymentProcessor.ts';
 import {createBoxOffice, expectSuccess} from '../support/boxOffice.ts';
 import {useTestServer} from '../support/testServer.ts';
@@ -99,6 +100,22 @@ describe('when the processor refuses the first request unread', () => {
       failureCode: 'processor_unavailable',
     });
   });
+});
+
+test('a charge is refunded when a resend was refused before the first send was answered', async () => {
+  const {office, orderId} = await createOrder('paypal');
+  office.merchant.configureNext({readerOutcome: 'reader_busy'});
+  const {id, amountCents} = await office.pay(orderId);
+  await server.query('UPDATE payments SET send_count = 2 WHERE id = $1', [id]);
+  await server.runJobs('reconcile_payment');
+
+  const pspRef = office.merchant.registerCharge({paymentId: id, amountCents});
+  await storePendingReference(server.pool, id, pspRef);
+  await server.runJobs('reconcile_payment');
+
+  expect(office.merchant.listCharges()).toMatchObject([
+    {refundedCents: amountCents},
+  ]);
 });
 
 describe('a payment with an unknown outcome', () => {

@@ -27,8 +27,10 @@ function needsAnotherCheck(payment: PaymentRow): boolean {
   if (payment.status !== 'failed') {
     return payment.status === 'pending';
   }
+  // One of several sends may have been refused while another is still unanswered.
+  const mayExistAtProcessor = payment.pspRef !== null || payment.sendCount > 1;
   return (
-    payment.pspRef !== null &&
+    mayExistAtProcessor &&
     !payment.isLateCharge &&
     (payment.secondsSinceCompletion ?? 0) < LATE_CHARGE_WINDOW_SECONDS
   );
