@@ -20,6 +20,8 @@ export interface JobOptions {
   delaySeconds?: number;
   /** The default of 25 spreads retries over about three days. */
   maxAttempts?: number;
+  /** Identifies the job in `removeJob`. */
+  key?: string;
 }
 
 /** Pass the transaction that causes the job, so that both commit or neither does. */
@@ -27,13 +29,20 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
   db: Database,
   name: Name,
   payload: JobPayloads[Name],
-  {delaySeconds = 0, maxAttempts = 25}: JobOptions = {},
+  {delaySeconds = 0, maxAttempts = 25, key}: JobOptions = {},
 ): Promise<void> {
   await executeStatement(
     db,
     `SELECT FROM graphile_worker.add_job(
-       $1, $2::json, run_at => now() + make_interval(secs => $3), max_attempts => $4
+       $1, $2::json, run_at => now() + make_interval(secs => $3), max_attempts => $4,
+       job_key => $5
      )`,
-    [name, payload, delaySeconds, maxAttempts],
+    [name, payload, delaySeconds, maxAttempts, key],
   );
+}
+
+export async function removeJob(db: Database, key: string): Promise<void> {
+  await executeStatement(db, 'SELECT FROM graphile_worker.remove_job($1)', [
+    key,
+  ]);
 }

@@ -46,7 +46,10 @@ export function registerValidation(app: FastifyInstance): void {
   const bodyAjv = createAjv({coerceTypes: false});
   const stringAjv = createAjv({coerceTypes: true});
   app.setValidatorCompiler(({schema, httpPart}) =>
-    (httpPart === 'body' ? bodyAjv : stringAjv).compile(schema),
+    httpPart === 'body'
+      ? bodyAjv.compile(schema)
+      : // Ajv coerces "1e999" to Infinity and skips its limits. The second pass refuses it.
+        stringAjv.compile({allOf: [schema, schema]}),
   );
 
   app.addHook('preValidation', async request => {

@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import {ProblemError} from '../../http/problem.ts';
-import {enqueueJob} from '../../jobs/enqueueJob.ts';
+import {enqueueJob, removeJob} from '../../jobs/enqueueJob.ts';
 import type {Actor} from '../auth/actor.ts';
 import {guessColumns} from './columnGuessing.ts';
 import {createFileError, detectLayout} from './fileLayout.ts';
@@ -67,13 +67,14 @@ export async function uploadFile(
       pool,
       'expire_import',
       {importId},
-      {delaySeconds: RETENTION_SECONDS},
+      {delaySeconds: RETENTION_SECONDS, key: importId},
     );
     await storeFile(pool, importId, file.body);
     await inspectFile(pool, importId);
     return importId;
   } catch (error) {
     await deleteImport(pool, importId);
+    await removeJob(pool, importId);
     throw error;
   }
 }
