@@ -80,6 +80,8 @@ CREATE TABLE promo_codes (
   value int NOT NULL CHECK (value > 0 AND (kind = 'fixed' OR value <= 100)),
   -- Null means unlimited.
   uses_left int CHECK (uses_left >= 0),
+  -- Orders with this code that have not failed.
+  use_count int NOT NULL DEFAULT 0 CHECK (use_count >= 0),
   expires_at timestamptz,
   -- Null while the code can be used.
   archived_at timestamptz,

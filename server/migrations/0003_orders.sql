@@ -33,6 +33,7 @@ CREATE TABLE orders (
 );
 CREATE INDEX ON orders (event_id, sequence_number);
 CREATE INDEX ON orders (event_id, paid_at) WHERE paid_at IS NOT NULL;
+CREATE INDEX ON orders (promo_code_id) WHERE promo_code_id IS NOT NULL;
 
 -- What a box-office order reserves. Tickets are issued from these rows on payment.
 CREATE TABLE order_items (
@@ -47,6 +48,7 @@ CREATE TABLE order_items (
   holder_email text,
   PRIMARY KEY (order_id, position)
 );
+CREATE INDEX ON order_items (ticket_type_id);
 
 CREATE TABLE tickets (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -71,6 +73,7 @@ CREATE TABLE tickets (
   -- Imported barcodes are unique only within their event.
   CONSTRAINT qr_token_per_event UNIQUE (qr_token, event_id)
 ) WITH (fillfactor = 85);
+CREATE INDEX ON tickets (ticket_type_id);
 
 -- The result of each scan, replayed when a device resends its scan_id.
 CREATE TABLE scans (

@@ -83,6 +83,7 @@ CREATE TABLE payments (
   CHECK ((voucher_id IS NOT NULL) = (method = 'voucher'))
 );
 CREATE INDEX ON payments (order_id);
+CREATE INDEX ON payments (psp_account_ref) WHERE psp_account_ref IS NOT NULL;
 CREATE UNIQUE INDEX pending_payment_per_order ON payments (order_id) WHERE status = 'pending';
 CREATE UNIQUE INDEX pending_payment_per_reader ON payments (psp_account_ref, reader_id)
   WHERE status = 'pending';

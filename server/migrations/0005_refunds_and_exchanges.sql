@@ -26,6 +26,7 @@ CREATE TABLE exchanges (
   completed_at timestamptz CHECK ((completed_at IS NOT NULL) = (status = 'completed'))
 );
 CREATE INDEX ON exchanges (order_id);
+CREATE INDEX ON exchanges (new_ticket_type_id);
 CREATE INDEX ON exchanges (event_id, completed_at);
 CREATE UNIQUE INDEX exchange_per_ticket ON exchanges (old_ticket_id) WHERE status <> 'failed';
 

@@ -52,7 +52,7 @@ export async function reservePromoUse(
 ): Promise<void> {
   const updatedCount = await executeStatement(
     transaction,
-    `UPDATE promo_codes SET uses_left = uses_left - 1
+    `UPDATE promo_codes SET uses_left = uses_left - 1, use_count = use_count + 1
      WHERE id = $1 AND (uses_left IS NULL OR uses_left > 0)`,
     [promoCodeId],
   );
@@ -67,7 +67,7 @@ export async function releasePromoUse(
 ): Promise<void> {
   await executeStatement(
     transaction,
-    'UPDATE promo_codes SET uses_left = uses_left + 1 WHERE id = $1',
+    'UPDATE promo_codes SET uses_left = uses_left + 1, use_count = use_count - 1 WHERE id = $1',
     [promoCodeId],
   );
 }

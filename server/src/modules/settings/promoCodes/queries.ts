@@ -17,14 +17,10 @@ export function listPromoCodes(db: Database, eventId: string) {
   return queryRows<PromoCodeSettings>(
     db,
     `SELECT id, code, kind, value, uses_left, expires_at,
-       coalesce(use_count, 0) AS use_count,
+       use_count,
        coalesce(expires_at <= now(), false) AS is_expired,
        archived_at IS NOT NULL AS is_archived
-     FROM promo_codes LEFT JOIN (
-       SELECT promo_code_id, count(*) AS use_count FROM orders
-       WHERE event_id = $1 AND promo_code_id IS NOT NULL AND status <> 'failed'
-       GROUP BY promo_code_id
-     ) AS uses ON promo_code_id = id
+     FROM promo_codes
      WHERE event_id = $1
      ORDER BY is_archived, code, id`,
     [eventId],
