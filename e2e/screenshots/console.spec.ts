@@ -43,7 +43,8 @@ test('console sign-in', async ({admin, server, saveScreenshot}) => {
 test('console settings', async ({admin, page, server, saveScreenshot}) => {
   const scenario = await createConvention(server);
   async function savePage(name: string, dialogButton?: string) {
-    await page.waitForLoadState('networkidle');
+    await expect(page.getByRole('heading', {level: 1})).toBeVisible();
+    await expect(page.locator('.mantine-Skeleton-root')).toHaveCount(0);
     await saveScreenshot(`console-${name}`);
     if (dialogButton) {
       await admin.getButton(dialogButton).click();

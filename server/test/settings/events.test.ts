@@ -119,6 +119,14 @@ describe('event settings', () => {
     },
   );
 
+  test('lists time zones under their current names', async () => {
+    const {listItems, organizationPath} = await createSettingsOffice(server);
+
+    expect(await listItems(`${organizationPath}/timezones`)).toEqual(
+      expect.arrayContaining(['Asia/Kolkata', 'America/Los_Angeles', 'UTC']),
+    );
+  });
+
   test('keeps wall-clock times when the time zone changes', async () => {
     const office = await createSettingsOffice(server);
     await office.createItem('sessions', SESSION);

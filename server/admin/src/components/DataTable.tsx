@@ -68,6 +68,7 @@ export function DataTable<Row>({
                   <Table.Td
                     key={header}
                     ta={align}
+                    data-actions={isActions}
                     onClick={isActions ? undefined : () => onRowClick?.(row)}>
                     {render(row)}
                   </Table.Td>

@@ -128,3 +128,13 @@ html {
 .mantine-Switch-input:not(:checked) + .mantine-Switch-track {
   background: color-mix(in srgb, var(--foyer-neutral) 70%, transparent);
 }
+
+/* A row's menu stays in reach while its table scrolls sideways. */
+@media (max-width: 48em) {
+  .mantine-Table-td[data-actions] {
+    position: sticky;
+    right: 0;
+    padding-inline: 4px;
+    background: var(--foyer-surface);
+  }
+}

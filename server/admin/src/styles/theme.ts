@@ -68,10 +68,10 @@ function createVariables(palette: typeof PALETTES.dark) {
     '--mantine-color-placeholder': palette.textSecondary,
     '--mantine-color-anchor': palette.accent,
     '--mantine-color-error': palette.danger,
-    '--mantine-color-default': palette.surfaceRaised,
-    '--mantine-color-default-hover': palette.barBackground,
+    '--mantine-color-default': palette.surface,
+    '--mantine-color-default-hover': palette.surfaceRaised,
     '--mantine-color-default-color': palette.text,
-    '--mantine-color-default-border': palette.border,
+    '--mantine-color-default-border': palette.inputBorder,
   };
   for (const tone of TONES) {
     const color = tone === 'neutral' ? palette.textSecondary : palette[tone];

@@ -8,12 +8,14 @@
   position: sticky;
   bottom: var(--mantine-spacing-md);
   z-index: 10;
-  box-shadow: var(--mantine-shadow-lg);
+  box-shadow:
+    0 0 0 1px var(--foyer-accent),
+    var(--mantine-shadow-xl);
 }
 
-@media (min-width: 75em) {
+@media (min-width: 68em) {
   .columns {
-    grid-template-columns: minmax(0, 1fr) 320px;
+    grid-template-columns: minmax(0, 1fr) minmax(260px, 30%);
   }
 
   .example {

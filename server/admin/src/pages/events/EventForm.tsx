@@ -14,7 +14,6 @@ import {ErrorAlert} from '../../components/ErrorAlert.tsx';
 import {Section} from '../../components/Section.tsx';
 import {useFormSubmit} from '../../hooks/useFormSubmit.ts';
 import {useLeaveConfirmation} from '../../hooks/useLeaveConfirmation.ts';
-import {formatTimezone} from '../../utils/format.ts';
 import {PROCESSOR_LABELS} from '../processorAccounts/processors.ts';
 import classes from './EventForm.module.css';
 import {
@@ -24,6 +23,7 @@ import {
 } from './eventFormValues.ts';
 import {ExamplePrice} from './ExamplePrice.tsx';
 import {PolicySections} from './PolicySections.tsx';
+import {TimezoneSelect} from './TimezoneSelect.tsx';
 
 interface EventFormProps<Result> {
   initialValues: EventFormValues;
@@ -31,18 +31,6 @@ interface EventFormProps<Result> {
   isNew?: boolean;
   onSave: (input: Schemas['EventInput']) => Promise<Result>;
   onSaved: (result: Result) => void;
-}
-
-/** The browser's list omits UTC and may spell `currentTimezone` differently. */
-function listTimezoneOptions(currentTimezone: string) {
-  const timezones = new Set([
-    currentTimezone,
-    'UTC',
-    ...Intl.supportedValuesOf('timeZone'),
-  ]);
-  return [...timezones]
-    .sort()
-    .map(value => ({value, label: formatTimezone(value)}));
 }
 
 export function EventForm<Result>({
@@ -75,12 +63,10 @@ export function EventForm<Result>({
               {...form.getInputProps('name')}
             />
             <SimpleGrid cols={{base: 1, sm: 2}}>
-              <Select
+              <TimezoneSelect
                 label="Time zone"
                 description="For the schedule and daily totals."
-                searchable
-                nothingFoundMessage="Try the nearest large city"
-                data={listTimezoneOptions(initialValues.timezone)}
+
                 {...form.getInputProps('timezone')}
               />
               <Select

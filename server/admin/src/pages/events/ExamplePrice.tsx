@@ -90,6 +90,8 @@ export function ExamplePrice({values}: {values: EventFormValues}) {
         label="Ticket price"
         value={typedCents}
         onChange={setTypedCents}
+        // Enter would submit the event's form.
+        onKeyDown={event => event.key === 'Enter' && event.preventDefault()}
         error={priceError}
       />
       <ErrorAlert error={error} />

@@ -5,7 +5,7 @@ import type {Actor} from '../../auth/actor.ts';
 import {changeSettings, requireFound} from '../changeSettings.ts';
 import {
   insertEvent,
-  isKnownToDatabase,
+  listDatabaseTimezones,
   lockEvent,
   moveToTimezone,
   updateEvent,
@@ -13,16 +13,20 @@ import {
 } from './queries.ts';
 import type {EventInput} from './schemas.ts';
 
-/** Region/City or UTC. PostgreSQL reads an abbreviation such as CET as a fixed offset. */
-const TIMEZONE_NAME = /^([A-Z][\w-]+(\/[\w+-]+)+|UTC)$/;
+function isKnownToNode(timezone: string): boolean {
+  return !Number.isNaN(tzOffset(timezone, new Date()));
+}
+
+export async function listTimezones(pool: pg.Pool): Promise<string[]> {
+  return (await listDatabaseTimezones(pool)).map(({name}) => name);
+}
 
 /** Reports group by day in PostgreSQL and responses are localized in Node, so both must know it. */
 async function assertTimezone(pool: pg.Pool, timezone: string): Promise<void> {
-  const isKnown =
-    TIMEZONE_NAME.test(timezone) &&
-    (await isKnownToDatabase(pool, timezone)) &&
-    !Number.isNaN(tzOffset(timezone, new Date()));
-  if (!isKnown) {
+  if (
+    !(await listTimezones(pool)).includes(timezone) ||
+    !isKnownToNode(timezone)
+  ) {
     throw new ProblemError(
       'invalid_request',
       'timezone must be an IANA time zone name, such as America/Chicago.',

@@ -125,11 +125,10 @@ export function updateEventArchived(
   );
 }
 
-export async function isKnownToDatabase(db: Database, timezone: string) {
-  const rowCount = await executeStatement(
+/** Region/City names and UTC. PostgreSQL reads an abbreviation such as CET as a fixed offset. */
+export function listDatabaseTimezones(db: Database) {
+  return queryRows<{name: string}>(
     db,
-    'SELECT FROM pg_timezone_names WHERE name = $1',
-    [timezone],
+    `SELECT name FROM pg_timezone_names WHERE name ~ '^([A-Z][a-z]+/|UTC$)' ORDER BY name`,
   );
-  return rowCount > 0;
 }

@@ -1,3 +1,4 @@
+import {Type} from 'typebox';
 import type {Routes} from '../../../http/api.ts';
 import {createSinglePage} from '../../../http/pagination.ts';
 import {
@@ -12,7 +13,12 @@ import {
   CREATED_RESPONSE,
   EMPTY_RESPONSE,
 } from '../schemas.ts';
-import {createEvent, editEvent, setEventArchived} from './events.ts';
+import {
+  createEvent,
+  editEvent,
+  listTimezones,
+  setEventArchived,
+} from './events.ts';
 import {listEventSettings} from './queries.ts';
 import {
   EventInputSchema,
@@ -92,6 +98,21 @@ export const eventSettingsRoutes: Routes = async (app, {context: {pool}}) => {
       await setEventArchived(pool, actor, params.eventId, body.isArchived);
       return reply.status(204).send(null);
     },
+  );
+
+  app.get(
+    '/organizations/:organizationId/settings/timezones',
+    {
+      config: {access: 'manage_settings'},
+      schema: {
+        operationId: 'listTimezones',
+        summary: 'List the time zone names for events',
+        tags: ['console'],
+        params: OrganizationParams,
+        response: {200: Page(Type.String())},
+      },
+    },
+    async () => createSinglePage(await listTimezones(pool)),
   );
 
   app.get(
