@@ -1,4 +1,5 @@
 import {Group, Select, Text, TextInput} from '@mantine/core';
+import {useDidUpdate} from '@mantine/hooks';
 import {useState} from 'react';
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
@@ -39,6 +40,12 @@ export function PeriodSelect({period, timezone, onChange}: PeriodSelectProps) {
   const presets = listPresets(timezone);
   // The custom fields' text, which may not be a valid period yet.
   const [draft, setDraft] = useState<Period | null>(null);
+  const isAllTime = !period.from && !period.to;
+  useDidUpdate(() => {
+    if (isAllTime) {
+      setDraft(null);
+    }
+  }, [isAllTime]);
   const {from = '', to = ''} = draft ?? period;
   const presetName = Object.keys(presets).find(
     name =>

@@ -22,6 +22,7 @@ const STATUSES: Record<Schemas['ImportStatus'], StatusStyle> = {
 const COLUMNS: Column<Schemas['ImportListItem']>[] = [
   {
     header: 'File',
+    width: '30%',
     render: ({id, fileName, rowCount}) => (
       <PrimaryCell
         title={<RowLink to={id}>{fileName}</RowLink>}
@@ -66,6 +67,7 @@ export default function ImportsPage() {
             label="Imports"
             query={query}
             columns={COLUMNS}
+            minWidth={860}
             getRowKey={item => item.id}
             onRowClick={item => navigate(item.id)}
             empty={null}

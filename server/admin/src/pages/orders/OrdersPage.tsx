@@ -40,7 +40,9 @@ const COLUMNS: Column<Schemas['OrderListItem']>[] = [
     render: ({firstHolderName, customerEmail}) => (
       <PrimaryCell
         title={firstHolderName ?? customerEmail}
-        caption={firstHolderName ? customerEmail : !customerEmail && 'Walk-up'}
+        caption={
+          firstHolderName ? customerEmail : !customerEmail && 'Not given'
+        }
       />
     ),
   },
@@ -84,7 +86,7 @@ export default function OrdersPage() {
       description="Sold at the box office or imported, newest first.">
       <Group gap="sm">
         <SearchInput
-          label="Order number, name, e-mail or last four card digits"
+          label="Order, name, e-mail or last 4 card digits"
           value={filters.query}
           onSearch={text => updateFilters({query: text})}
         />
