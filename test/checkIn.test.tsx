@@ -1,6 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo, Linking} from 'react-native';
-import {createListResponse, createResponse} from '../dev/fake-api/responses';
+import {
+  createListResponse,
+  createResponse,
+  SERVICE_UNAVAILABLE,
+} from '../dev/fake-api/responses';
 import {createCheckIn, ticket} from '../dev/fake-api/saleFixtures';
 import {FakeDevice} from '../dev/fakeDevice';
 import {VALID_RESULT_DURATION_MS} from '../src/hooks/useCheckIn';
@@ -125,6 +129,16 @@ describe('scanning', () => {
     await screen.findByText('Welcome in');
     const [first, second] = listScans();
     expect(second).toEqual(first);
+  });
+
+  it('offers to repeat a scan that an overloaded server refused', async () => {
+    const device = await openCheckIn();
+    fakeApi.setNextResponse(CHECK_INS, SERVICE_UNAVAILABLE);
+
+    await scanCode(device);
+
+    expect(await screen.findByText('Ticket not checked')).toBeVisible();
+    expect(screen.getByText('Try again')).toBeVisible();
   });
 
   it('stops the camera while offline', async () => {

@@ -140,6 +140,14 @@ describe('server errors', () => {
     expect(await screen.findByText('Weekend Pass')).toBeVisible();
   });
 
+  it('says that the server is busy, not offline, when the overload lasts', async () => {
+    fakeApi.setResponse(TICKET_TYPES, SERVICE_UNAVAILABLE);
+    await renderApp();
+
+    expect(await screen.findByText(/^The server is busy/)).toBeVisible();
+    expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
+  });
+
   it('loads on Retry after an internal error', async () => {
     fakeApi.setNextResponse(
       TICKET_TYPES,
