@@ -16,6 +16,17 @@ export interface JobPayloads {
   send_invitation: {orgId: string; email: string; invitedBy: string};
 }
 
+/**
+ * Lower values run first, and the default is 0. A slow mail server builds a
+ * backlog, behind which payments and expiries must not wait.
+ */
+const JOB_PRIORITIES: Partial<Record<keyof JobPayloads, number>> = {
+  send_sign_in_code: -1,
+  send_receipt: 1,
+  send_waiver: 1,
+  send_voucher: 1,
+};
+
 export interface JobOptions {
   delaySeconds?: number;
   /** The default of 25 spreads retries over about three days. */
@@ -35,9 +46,9 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
     db,
     `SELECT FROM graphile_worker.add_job(
        $1, $2::json, run_at => now() + make_interval(secs => $3), max_attempts => $4,
-       job_key => $5
+       job_key => $5, priority => $6
      )`,
-    [name, payload, delaySeconds, maxAttempts, key],
+    [name, payload, delaySeconds, maxAttempts, key, JOB_PRIORITIES[name] ?? 0],
   );
 }
 
