@@ -92,7 +92,7 @@ test('lookup and order', async ({app, page, server, saveScreenshot}) => {
   await app.setConnected(false);
   await saveScreenshot('order-offline');
   await app
-    .getButton('Show all')
+    .getButton(/^Show \d+ more/)
     .or(page.getByText('Sold 3 tickets'))
     .last()
     .scrollIntoViewIfNeeded();

@@ -1,3 +1,4 @@
+import type {AppDriver} from '../support/AppDriver.ts';
 import {
   chooseOption,
   createMixedOrder,
@@ -5,6 +6,7 @@ import {
   dropNextResponse,
   enterRefundAmount,
   openRefundForm,
+  type Sale,
 } from '../support/afterSale.ts';
 import {expect, test} from '../support/fixtures.ts';
 
@@ -169,6 +171,76 @@ test('a refund whose response was lost is made once', async ({app, server}) => {
   expect(await sale.listProcessorRefunds()).toMatchObject([
     {amountCents: 1000},
   ]);
+});
+
+test.describe('after a restart that lost a refund’s response', () => {
+  async function repeatRefund(app: AppDriver, sale: Sale) {
+    await dropNextResponse(app, '/orders/*/refunds');
+    await openRefundForm(app, sale);
+    await enterRefundAmount(app, '10');
+    await app.getButton('Refund $10.00').click();
+    await expect(app.getText('Refund not confirmed')).toBeVisible();
+
+    await app.page.reload();
+    await app.openTab('Lookup');
+    await app.getButton(`Order ${sale.order.number}`).click();
+    await app.getButton(/^Refund$/).click();
+    await app.getField('Reason').fill('Second attempt');
+    await enterRefundAmount(app, '10');
+    await app.getButton('Refund $10.00').click();
+  }
+
+  test('a repeat stops at the earlier refund', async ({app, server}) => {
+    const sale = await createSale(server);
+
+    await repeatRefund(app, sale);
+
+    await expect(app.getText('Refund this order again?')).toBeVisible();
+    expect(await sale.listRefunds()).toHaveLength(1);
+  });
+
+  test('a confirmed repeat is a second refund', async ({app, server}) => {
+    const sale = await createSale(server);
+    await repeatRefund(app, sale);
+
+    await app.getButton('Refund another $10.00').click();
+
+    await expect(app.getText('Refund complete')).toBeVisible();
+    expect(await sale.listRefunds()).toHaveLength(2);
+  });
+});
+
+test('the form warns when a ticket refund also ends the other tickets', async ({
+  app,
+  server,
+}) => {
+  const sale = await createSale(server, {lines: TWO_TICKETS});
+  await sale.createRefund({amountCents: 6000});
+  await openRefundForm(app, sale);
+
+  await chooseOption(app, 'Tickets');
+  await app.page.getByRole('checkbox').first().click();
+
+  await expect(
+    app.getText(
+      'Only $40.00 is left to refund, so the order’s 1 other ticket will stop working too.',
+    ),
+  ).toBeVisible();
+});
+
+test('a refund whose voucher part was paid names only the failed amount', async ({
+  app,
+  server,
+}) => {
+  const sale = await createSale(server, {voucherAmountsCents: [3000]});
+  const order = await createMixedOrder(sale);
+  await sale.setNextRefundOutcome('fail');
+  await openRefundForm(app, {...sale, order});
+
+  await app.getButton('Refund $50.00').click();
+
+  await expect(app.getText('Part of the refund failed')).toBeVisible();
+  await expect(app.getText('$50.00')).toHaveCount(0);
 });
 
 test('going back asks before discarding a typed reason', async ({

@@ -39,7 +39,7 @@ function describeActions({
     refund_approval: {title: 'Refund approved', tone: 'neutral'},
     refund_denial: {title: 'Refund denied', tone: 'danger'},
     refund_retry: {title: 'Refund tried again', tone: 'neutral'},
-    refund_pending: {title: 'Refund sent to the bank', tone: 'neutral'},
+    refund_pending: {title: 'Refund started', tone: 'neutral'},
     refund: {title: 'Refunded', tone: 'warning'},
     refund_failure: {title: 'Refund failed', tone: 'danger'},
     exchange_request: {title: 'Exchange started', tone: 'neutral'},

@@ -1,18 +1,29 @@
-import type {Refund, RefundShare, RefundTicket} from '../../api/generatedApi';
+import type {
+  Refund,
+  RefundQuote,
+  RefundShare,
+  RefundTicket,
+  Ticket,
+} from '../../api/generatedApi';
 import {formatEventTimestamp} from '../../utils/eventTime';
 import {formatCount} from '../../utils/text';
 import {describeCard} from '../checkout/paymentLabels';
 import {listTicketQuantities} from '../orders/tickets';
+import {getRefundBadge} from './refundPhase';
 
 /** "Visa •••• 4242" or "Voucher". */
 export function describeShare(share: RefundShare): string {
   return share.destination === 'voucher' ? 'Voucher' : describeCard(share);
 }
 
-/** "To card", "To voucher" or "To card and voucher". */
-export function describeDestination({parts, destination}: Refund): string {
-  const destinations = new Set(parts.map(part => part.destination));
-  return `To ${[...destinations].sort().join(' and ') || destination}`;
+/** "To card", "To voucher", "To card and voucher" or, for free tickets, "No payment". */
+export function describeDestination(refund: Refund): string {
+  if (refund.amountCents === 0) {
+    return 'No payment';
+  }
+  // A denied refund has no parts.
+  const destinations = new Set(refund.parts.map(part => part.destination));
+  return `To ${[...destinations].sort().join(' and ') || refund.destination}`;
 }
 
 /** What the refund is for: "2 × Weekend Pass", "Exchange credit". */
@@ -56,10 +67,40 @@ export function describeDecision({
   approvedBy,
   deniedBy,
 }: Refund): string {
-  if (deniedBy) {
-    return `${status === 'failed' ? 'Dismissed' : 'Denied'} by ${deniedBy}`;
-  }
-  return status === 'failed' || !approvedBy
-    ? 'Replaced by another refund'
+  return deniedBy
+    ? `${status === 'failed' ? 'Dismissed' : 'Denied'} by ${deniedBy}`
     : `Approved by ${approvedBy}`;
+}
+
+/** Names the newest of `refunds`, which are newest first; undefined when there is none. */
+export function describeEarlierRefunds(
+  refunds: readonly Refund[],
+  formatMoney: (cents: number) => string,
+): string | undefined {
+  const [newest] = refunds;
+  if (!newest) {
+    return undefined;
+  }
+  const details = `${formatMoney(newest.amountCents)} at ${formatEventTimestamp(newest.createdAt)} by ${newest.requestedBy} · ${getRefundBadge(newest).label}`;
+  return refunds.length === 1
+    ? `This order already has a refund: ${details}`
+    : `This order already has ${refunds.length} refunds. The latest: ${details}`;
+}
+
+/** The warning for a selection that the refundable amount no longer covers; otherwise undefined. */
+export function describeReducedRefund(
+  selectedTickets: readonly Ticket[],
+  {amountCents, tickets}: RefundQuote,
+  formatMoney: (cents: number) => string,
+): string | undefined {
+  const selectedCents = selectedTickets.reduce(
+    (sum, ticket) => sum + (ticket.allocatedTotalCents ?? 0),
+    0,
+  );
+  const otherCount = tickets.length - selectedTickets.length;
+  const limit = `Only ${formatMoney(amountCents)} is left to refund`;
+  if (otherCount > 0) {
+    return `${limit}, so the order’s ${formatCount(otherCount, 'other ticket')} will stop working too.`;
+  }
+  return amountCents < selectedCents ? `${limit}.` : undefined;
 }

@@ -78,7 +78,7 @@ export function OrderDetailScreen({
           )}
           <OrderNotices order={order} pendingExchange={pendingExchange} />
           <TicketsSection order={order} orderRefunds={orderRefunds} />
-          <RefundsSection refunds={orderRefunds?.refunds ?? []} />
+          {orderRefunds && <RefundsSection {...orderRefunds} />}
           <ExchangesSection exchanges={exchanges} />
           {order.billing && (
             <PaymentsSection order={order} billing={order.billing} />

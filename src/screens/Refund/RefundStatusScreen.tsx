@@ -17,9 +17,11 @@ import {
   describeRefundSubject,
 } from '../../features/refunds/refundLabels';
 import {
+  getRefundBadge,
   getRefundPhase,
+  getStatusAmount,
   isOpenRefund,
-  REFUND_BADGES,
+  isPartlyFailed,
 } from '../../features/refunds/refundPhase';
 import {refundsApi, useGetRefundQuery} from '../../features/refunds/refundsApi';
 import {useFormatMoney} from '../../hooks/useFormatMoney';
@@ -76,7 +78,9 @@ function describeStatus(refund: Refund, canApprove: boolean): Description {
     case 'failed':
       return {
         icon: 'credit-card-off-outline',
-        title: 'Refund failed',
+        title: isPartlyFailed(refund)
+          ? 'Part of the refund failed'
+          : 'Refund failed',
         message: [
           describeRefundFailure(refund),
           needsDecision &&
@@ -105,7 +109,7 @@ export function RefundStatusScreen({
 
   function renderRefund(refund: Refund) {
     const phase = getRefundPhase(refund);
-    const {tone} = REFUND_BADGES[phase];
+    const {tone} = getRefundBadge(refund);
     const isDecidable = canApprove && refund.needsDecision;
     return (
       <Screen
@@ -125,7 +129,7 @@ export function RefundStatusScreen({
         <StatusMessage
           {...describeStatus(refund, canApprove)}
           tone={phase === 'denied' ? 'danger' : tone}
-          amount={formatMoney(refund.amountCents)}
+          amount={formatMoney(getStatusAmount(refund))}
           isPulsing={phase === 'requested' || phase === 'sending'}
           isCompact>
           <View style={styles.details}>

@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
+import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 import type {
@@ -14,6 +15,7 @@ import {
   parseRefundSelection,
   type RefundFormValues,
 } from '../../features/refunds/refundForm';
+import {listEarlierRefunds} from '../../features/refunds/refundPhase';
 import {
   useCreateRefundMutation,
   useGetRefundQuoteQuery,
@@ -27,6 +29,8 @@ export function useRefundForm(order: Order, orderRefunds: OrderRefunds) {
   const {currency} = useWorkspace().event;
   const limit = {refundableCents: orderRefunds.refundableCents, currency};
   const [createRefund, creation] = useCreateRefundMutation();
+  const earlierRefunds = listEarlierRefunds(orderRefunds);
+  const [repeatRefund, setRepeatRefund] = useState<CreateRefundApiArg>();
 
   const form = useForm<RefundFormValues>({
     resolver: zodResolver(createRefundFormSchema(limit)),
@@ -43,10 +47,14 @@ export function useRefundForm(order: Order, orderRefunds: OrderRefunds) {
     compute: (current: RefundFormValues) => current,
   });
   // Another device can refund or exchange a ticket after it was chosen here.
-  const ticketIds = listAvailableTickets(order, orderRefunds)
-    .map(ticket => ticket.id)
-    .filter(id => enteredValues.ticketIds.includes(id));
-  const values = {...enteredValues, ticketIds};
+  const enteredIds = new Set(enteredValues.ticketIds);
+  const selectedTickets = listAvailableTickets(order, orderRefunds).filter(
+    ({id}) => enteredIds.has(id),
+  );
+  const values = {
+    ...enteredValues,
+    ticketIds: selectedTickets.map(({id}) => id),
+  };
 
   const {request, issue} = parseRefundSelection(values, limit);
   const isTyping = useDebouncedValue(values.amountText) !== values.amountText;
@@ -58,6 +66,7 @@ export function useRefundForm(order: Order, orderRefunds: OrderRefunds) {
   const quote = quoteQuery.error ? undefined : quoteQuery.currentData;
 
   async function sendRefund(refundArguments: CreateRefundApiArg) {
+    setRepeatRefund(undefined);
     const {data} = await createRefund(refundArguments);
     if (data) {
       navigation.dispatch(
@@ -67,16 +76,22 @@ export function useRefundForm(order: Order, orderRefunds: OrderRefunds) {
   }
 
   const submitForm = form.handleSubmit(async ({reason}) => {
-    if (request && quote) {
-      await sendRefund({
-        orderId,
-        'idempotency-key': createUuid(),
-        refundRequest: {
-          ...request,
-          reason,
-          expectedAmountCents: quote.amountCents,
-        },
-      });
+    if (!request || !quote) {
+      return;
+    }
+    const refundArguments = {
+      orderId,
+      'idempotency-key': createUuid(),
+      refundRequest: {
+        ...request,
+        reason,
+        expectedAmountCents: quote.amountCents,
+      },
+    };
+    if (earlierRefunds.length > 0 && quote.amountCents > 0) {
+      setRepeatRefund(refundArguments);
+    } else {
+      await sendRefund(refundArguments);
     }
   });
 
@@ -84,6 +99,7 @@ export function useRefundForm(order: Order, orderRefunds: OrderRefunds) {
   return {
     form,
     values,
+    selectedTickets,
     /** Shown after a pause in typing, or after a submission. */
     selectionError:
       form.formState.isSubmitted ||
@@ -95,6 +111,10 @@ export function useRefundForm(order: Order, orderRefunds: OrderRefunds) {
     quoteQuery,
     isAwaitingQuote: request !== undefined && !quote,
     creation,
+    earlierRefunds,
+    /** A submitted refund that waits for the operator to confirm it against `earlierRefunds`. */
+    repeatRefund,
+    cancelRepeatRefund: () => setRepeatRefund(undefined),
     sendRefund,
     submitForm: () => submitForm(),
   };

@@ -15,8 +15,8 @@ import {
   describeUsedTickets,
 } from '../../../features/refunds/refundLabels';
 import {
-  getRefundPhase,
-  REFUND_BADGES,
+  getRefundBadge,
+  getStatusAmount,
 } from '../../../features/refunds/refundPhase';
 import {useGetRefundQuery} from '../../../features/refunds/refundsApi';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
@@ -32,8 +32,7 @@ export function ApprovalCard({refund: listedRefund, isListed}: ApprovalRow) {
     {skip: isListed, refetchOnMountOrArgChange: true},
   );
   const refund = decidedRefund ?? listedRefund;
-  const badge = REFUND_BADGES[getRefundPhase(refund)];
-  const hasFailed = refund.status === 'failed';
+  const badge = getRefundBadge(refund);
   const usedTicketWarning = describeUsedTickets(refund.tickets);
 
   return (
@@ -46,7 +45,7 @@ export function ApprovalCard({refund: listedRefund, isListed}: ApprovalRow) {
         style={styles.details}>
         <View style={styles.amountRow}>
           <Text variant="heading" isNumeric>
-            {formatMoney(hasFailed ? refund.failedCents : refund.amountCents)}
+            {formatMoney(getStatusAmount(refund))}
           </Text>
           {refund.status === 'requested' ? (
             <Badge
@@ -70,7 +69,7 @@ export function ApprovalCard({refund: listedRefund, isListed}: ApprovalRow) {
       {usedTicketWarning && (
         <Notice tone="warning" message={usedTicketWarning} />
       )}
-      {hasFailed && (
+      {refund.status === 'failed' && (
         <Notice tone="danger" message={describeRefundFailure(refund)} />
       )}
       <RefundDecision refund={refund} isCompact />

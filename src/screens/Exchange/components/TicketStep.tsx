@@ -3,6 +3,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {ErrorNotice} from '../../../components/ErrorNotice';
 import {OptionCard} from '../../../components/OptionCard';
 import {ScrollContent} from '../../../components/ScrollContent';
+import {TicketSearch} from '../../../components/TicketSearch';
 import {
   describeTicketHold,
   describeTicketUse,
@@ -42,7 +43,9 @@ export function TicketStep({order, orderRefunds, error, onChoose}: Props) {
       {tickets.length > 0 ? (
         <ScrollContent>
           <ErrorNotice error={error} />
-          {tickets.map(renderTicket)}
+          <TicketSearch tickets={tickets}>
+            {shownTickets => shownTickets.map(renderTicket)}
+          </TicketSearch>
         </ScrollContent>
       ) : (
         <EmptyState

@@ -1,16 +1,15 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {HistoryEntry, Ticket} from '../../../api/generatedApi';
-import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Section} from '../../../components/Section';
+import {ShowMore} from '../../../components/ShowMore';
 import {Text} from '../../../components/Text';
 import {describeHistoryEntry} from '../../../features/orders/history';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
 import {radii, spacing, useTheme} from '../../../styles';
 import {formatEventTimestamp} from '../../../utils/eventTime';
 
-const COLLAPSED_ENTRY_COUNT = 6;
+const INITIAL_ENTRY_COUNT = 6;
 
 interface Props {
   /** Newest first. */
@@ -21,10 +20,6 @@ interface Props {
 export function HistorySection({entries, tickets}: Props) {
   const {tones} = useTheme();
   const formatMoney = useFormatMoney();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const shownEntries = isExpanded
-    ? entries
-    : entries.slice(0, COLLAPSED_ENTRY_COUNT);
 
   function renderEntry(entry: HistoryEntry) {
     const {title, tone} = describeHistoryEntry(entry, tickets);
@@ -52,17 +47,11 @@ export function HistorySection({entries, tickets}: Props) {
   return (
     entries.length > 0 && (
       <Section title="History">
-        <Card style={styles.card}>
-          {shownEntries.map(renderEntry)}
-          {shownEntries.length < entries.length && (
-            <Button
-              label={`Show all ${entries.length} entries`}
-              variant="link"
-              onPress={() => setIsExpanded(true)}
-              style={styles.link}
-            />
+        <ShowMore items={entries} initialCount={INITIAL_ENTRY_COUNT}>
+          {shownEntries => (
+            <Card style={styles.card}>{shownEntries.map(renderEntry)}</Card>
           )}
-        </Card>
+        </ShowMore>
       </Section>
     )
   );
@@ -73,5 +62,4 @@ const styles = StyleSheet.create({
   entry: {flexDirection: 'row', gap: spacing.md},
   dot: {width: 8, height: 8, marginTop: 6, borderRadius: radii.pill},
   text: {flex: 1},
-  link: {marginVertical: -spacing.sm},
 });

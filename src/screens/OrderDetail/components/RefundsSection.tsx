@@ -1,45 +1,24 @@
 import {useNavigation} from '@react-navigation/native';
-import type {Refund} from '../../../api/generatedApi';
-import {AmountRow} from '../../../components/AmountRow';
-import {Badge} from '../../../components/Badge';
+import type {OrderRefunds, Refund} from '../../../api/generatedApi';
+import {RefundRow} from '../../../components/RefundRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
-import {
-  describeDestination,
-  describeRefundSubject,
-} from '../../../features/refunds/refundLabels';
-import {
-  getRefundPhase,
-  REFUND_BADGES,
-} from '../../../features/refunds/refundPhase';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
-import {formatEventTimestamp} from '../../../utils/eventTime';
 
-export function RefundsSection({refunds}: {refunds: Refund[]}) {
+export function RefundsSection({refunds, refundableCents}: OrderRefunds) {
   const navigation = useNavigation();
   const formatMoney = useFormatMoney();
 
   function renderRefund(refund: Refund) {
-    const destination = [describeDestination(refund), refund.voucherCode]
-      .filter(Boolean)
-      .join(' ');
     return (
       <Touchable
         accessibilityHint="Opens the refund"
         onPress={() =>
           navigation.navigate('RefundStatus', {refundId: refund.id})
         }>
-        <AmountRow
-          title={describeRefundSubject(refund)}
-          caption={`${destination} · ${formatEventTimestamp(refund.createdAt)}`}
-          badge={
-            <Badge {...REFUND_BADGES[getRefundPhase(refund)]} isUppercase />
-          }
-          amount={formatMoney(refund.amountCents)}
-          amountColor={refund.acceptedAt ? 'text' : 'textSecondary'}
-          hasChevron
-        />
+        <RefundRow refund={refund} hasChevron />
       </Touchable>
     );
   }
@@ -48,6 +27,11 @@ export function RefundsSection({refunds}: {refunds: Refund[]}) {
     refunds.length > 0 && (
       <Section title="Refunds">
         <RowGroup items={refunds} renderItem={renderRefund} />
+        {refundableCents > 0 && (
+          <Text variant="caption">
+            {formatMoney(refundableCents)} can still be refunded.
+          </Text>
+        )}
       </Section>
     )
   );

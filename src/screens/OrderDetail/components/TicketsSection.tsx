@@ -1,10 +1,11 @@
 import {StyleSheet} from 'react-native';
-import type {Order, OrderRefunds} from '../../../api/generatedApi';
+import type {Order, OrderRefunds, Ticket} from '../../../api/generatedApi';
 import {Card} from '../../../components/Card';
 import {CheckInResultModal} from '../../../components/CheckInResultModal';
 import {RowGroup} from '../../../components/RowGroup';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
+import {TicketSearch} from '../../../components/TicketSearch';
 import {describeTicketHold} from '../../../features/orders/tickets';
 import {useCheckIn} from '../../../hooks/useCheckIn';
 import {spacing} from '../../../styles';
@@ -17,6 +18,17 @@ interface Props {
 
 export function TicketsSection({order, orderRefunds}: Props) {
   const checkInController = useCheckIn();
+
+  function renderTicket(ticket: Ticket) {
+    return (
+      <TicketRow
+        ticket={ticket}
+        order={order}
+        hold={describeTicketHold(ticket, orderRefunds)}
+        onCheckIn={() => checkInController.checkIn({ticketId: ticket.id})}
+      />
+    );
+  }
 
   if (order.tickets.length === 0) {
     return (
@@ -33,17 +45,9 @@ export function TicketsSection({order, orderRefunds}: Props) {
   }
   return (
     <Section title="Tickets">
-      <RowGroup
-        items={order.tickets}
-        renderItem={ticket => (
-          <TicketRow
-            ticket={ticket}
-            order={order}
-            hold={describeTicketHold(ticket, orderRefunds)}
-            onCheckIn={() => checkInController.checkIn({ticketId: ticket.id})}
-          />
-        )}
-      />
+      <TicketSearch tickets={order.tickets}>
+        {tickets => <RowGroup items={tickets} renderItem={renderTicket} />}
+      </TicketSearch>
       <CheckInResultModal {...checkInController} />
     </Section>
   );

@@ -16,7 +16,10 @@ import {StackHeader} from '../../../components/StackHeader';
 import {TextField} from '../../../components/TextField';
 import {UnconfirmedRequest} from '../../../components/UnconfirmedRequest';
 import {hasRefundableItems} from '../../../features/orders/tickets';
-import {describeUsedTickets} from '../../../features/refunds/refundLabels';
+import {
+  describeReducedRefund,
+  describeUsedTickets,
+} from '../../../features/refunds/refundLabels';
 import {selectUnconfirmedRefund} from '../../../features/unconfirmedRequests/unconfirmedRequestsSlice';
 import {useBackInterceptor} from '../../../hooks/useBackInterceptor';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
@@ -24,6 +27,7 @@ import {useIsOffline} from '../../../hooks/useIsOffline';
 import {useAppSelector} from '../../../redux/hooks';
 import {useRefundForm} from '../useRefundForm';
 import {RefundScope} from './RefundScope';
+import {RepeatRefundDialog} from './RepeatRefundDialog';
 
 interface Props {
   order: Order;
@@ -35,7 +39,7 @@ export function RefundForm({order, orderRefunds}: Props) {
   const formatMoney = useFormatMoney();
   const isOffline = useIsOffline();
   const controller = useRefundForm(order, orderRefunds);
-  const {form, values, quote, quoteQuery, creation} = controller;
+  const {form, values, quote, quoteQuery, creation, repeatRefund} = controller;
   const unconfirmedRefund = useAppSelector(state =>
     selectUnconfirmedRefund(state, order.id),
   );
@@ -85,6 +89,10 @@ export function RefundForm({order, orderRefunds}: Props) {
   }
 
   const usedTicketWarning = quote && describeUsedTickets(quote.tickets);
+  const reductionWarning =
+    quote &&
+    values.scope === 'tickets' &&
+    describeReducedRefund(controller.selectedTickets, quote, formatMoney);
   return (
     <Screen
       header={header}
@@ -92,6 +100,9 @@ export function RefundForm({order, orderRefunds}: Props) {
         <ActionBar>
           <ErrorNotice error={!quoteQuery.error && creation.error} />
           <QuoteErrorNotice query={quoteQuery} />
+          {reductionWarning && (
+            <Notice tone="warning" message={reductionWarning} />
+          )}
           <Button
             label={quote ? getButtonLabel(quote) : 'Refund'}
             isLoading={creation.isLoading}
@@ -109,13 +120,15 @@ export function RefundForm({order, orderRefunds}: Props) {
         {usedTicketWarning && (
           <Notice tone="warning" message={usedTicketWarning} />
         )}
-        <DestinationPicker
-          title="Refund to"
-          cards={orderRefunds.cards}
-          shares={quote?.shares}
-          value={values.destination}
-          onChange={destination => form.setValue('destination', destination)}
-        />
+        {orderRefunds.refundableCents > 0 && (
+          <DestinationPicker
+            title="Refund to"
+            cards={orderRefunds.cards}
+            shares={quote?.shares}
+            value={values.destination}
+            onChange={destination => form.setValue('destination', destination)}
+          />
+        )}
         <Controller
           control={form.control}
           name="reason"
@@ -140,6 +153,14 @@ export function RefundForm({order, orderRefunds}: Props) {
           />
         )}
       </ScrollContent>
+      {repeatRefund && (
+        <RepeatRefundDialog
+          amountCents={repeatRefund.refundRequest.expectedAmountCents ?? 0}
+          earlierRefunds={controller.earlierRefunds}
+          onConfirm={() => controller.sendRefund(repeatRefund)}
+          onCancel={controller.cancelRepeatRefund}
+        />
+      )}
       {discard && (
         <ConfirmDialog
           title="Discard this refund?"

@@ -1,22 +1,20 @@
 import {Controller} from 'react-hook-form';
-import type {Order, OrderRefunds, Ticket} from '../../../api/generatedApi';
+import type {Order, OrderRefunds} from '../../../api/generatedApi';
 import {AmountRow} from '../../../components/AmountRow';
 import {Card} from '../../../components/Card';
 import {FieldError} from '../../../components/FieldError';
 import {Notice} from '../../../components/Notice';
-import {OptionCard} from '../../../components/OptionCard';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
 import {
-  describeTicketHold,
-  describeTicketUse,
-  isLiveTicket,
   listAvailableTickets,
   listTicketQuantities,
 } from '../../../features/orders/tickets';
+import {describeEarlierRefunds} from '../../../features/refunds/refundLabels';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
 import type {useRefundForm} from '../useRefundForm';
+import {TicketSelection} from './TicketSelection';
 
 const SCOPES = [
   {value: 'full', label: 'Full'},
@@ -33,31 +31,12 @@ interface Props {
 /** Chooses what to refund: everything, some tickets or an amount. */
 export function RefundScope({order, orderRefunds, controller}: Props) {
   const formatMoney = useFormatMoney();
-  const {form, values, quote, selectionError} = controller;
+  const {form, values, quote, selectionError, earlierRefunds} = controller;
   const refundableAmount = formatMoney(orderRefunds.refundableCents);
-  const earlierAmounts = orderRefunds.refunds
-    .filter(({kind}) => kind === 'refund')
-    .filter(({status}) => status !== 'denied' && status !== 'failed')
-    .map(({amountCents}) => formatMoney(amountCents));
-
-  function renderTicket(ticket: Ticket) {
-    const hold = describeTicketHold(ticket, orderRefunds);
-    const isSelected = values.ticketIds.includes(ticket.id);
-    const nextTicketIds = isSelected
-      ? values.ticketIds.filter(id => id !== ticket.id)
-      : [...values.ticketIds, ticket.id];
-    return (
-      <OptionCard
-        key={ticket.id}
-        title={ticket.ticketTypeName}
-        caption={hold ?? describeTicketUse(ticket)}
-        amount={formatMoney(ticket.allocatedTotalCents ?? 0)}
-        isChecked={isSelected}
-        isDisabled={hold !== undefined}
-        onPress={() => form.setValue('ticketIds', nextTicketIds)}
-      />
-    );
-  }
+  const earlierRefundWarning = describeEarlierRefunds(
+    earlierRefunds,
+    formatMoney,
+  );
 
   return (
     <>
@@ -67,11 +46,8 @@ export function RefundScope({order, orderRefunds, controller}: Props) {
         value={values.scope}
         onChange={scope => form.setValue('scope', scope)}
       />
-      {earlierAmounts.length > 0 && (
-        <Notice
-          icon="history"
-          message={`Already refunded or requested: ${earlierAmounts.join(', ')}`}
-        />
+      {earlierRefundWarning && (
+        <Notice tone="warning" icon="history" message={earlierRefundWarning} />
       )}
       {values.scope === 'full' && (
         <Card>
@@ -86,7 +62,12 @@ export function RefundScope({order, orderRefunds, controller}: Props) {
       )}
       {values.scope === 'tickets' && (
         <>
-          {order.tickets.filter(isLiveTicket).map(renderTicket)}
+          <TicketSelection
+            order={order}
+            orderRefunds={orderRefunds}
+            ticketIds={values.ticketIds}
+            onChange={ticketIds => form.setValue('ticketIds', ticketIds)}
+          />
           <FieldError message={selectionError} />
         </>
       )}
