@@ -69,6 +69,16 @@ describe('a credit', () => {
     expect(refund.amountCents).toBe(2000);
   });
 
+  test("is not a refund in a Ticket Taker's history", async () => {
+    const {office, order, ticket} = await createSale();
+    await office.exchangeToPrice(ticket.id, 2000);
+    const ticketTaker = await office.signInAs('ticket_taker');
+
+    const {body} = await ticketTaker.get(`/orders/${order.id}/history`);
+
+    expect(body.items.map(entry => entry.action)).toEqual(['exchange', 'sale']);
+  });
+
   test('needs no approval', async () => {
     const {office, ticket} = await createSale({
       event: {refundNeedsApproval: true},

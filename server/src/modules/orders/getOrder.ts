@@ -80,7 +80,9 @@ export async function getOrderHistory(
   if (hasPermission(role, 'sell')) {
     return entries;
   }
+  // Exchange credits and late charges are refunds that concern no ticket.
   return entries
     .filter(entry => TICKET_ACTIONS.includes(entry.action))
+    .filter(({refundKind}) => refundKind === null || refundKind === 'refund')
     .map(entry => ({...entry, amountCents: null, note: null}));
 }

@@ -1,5 +1,6 @@
 import {queryRow, queryRows, type Database} from '../../db/query.ts';
 import type {Quote} from '../pricing/schemas.ts';
+import type {Refund} from '../refunds/schemas.ts';
 import type {HistoryEntry, Order, Ticket} from './schemas.ts';
 
 export type OrderRow = Omit<Order, 'tickets' | 'billing'> & {totals: Quote};
@@ -54,13 +55,14 @@ export function listOrderTickets(db: Database, orderId: string) {
 
 /** Newest first. */
 export function listHistoryEntries(db: Database, orderId: string) {
-  return queryRows<HistoryEntry>(
+  return queryRows<HistoryEntry & {refundKind: Refund['kind'] | null}>(
     db,
     `SELECT id, action, operator_email, created_at,
        (payload->>'amountCents')::int AS amount_cents,
        payload->>'ticketId' AS ticket_id,
        (payload->>'ticketCount')::int AS ticket_count,
-       payload->>'note' AS note
+       payload->>'note' AS note,
+       CASE WHEN action = 'refund' THEN payload->>'kind' END AS refund_kind
      FROM audit_entries
      WHERE order_id = $1
      ORDER BY id DESC`,
