@@ -1,5 +1,6 @@
 import type pg from 'pg';
 import {queryRowsUnprepared, runTransaction} from '../../db/query.ts';
+import {buildAdjustmentsQuery} from '../refunds/orderAdjustments.ts';
 import {buildPeriodCondition, listPeriodValues} from '../reports/period.ts';
 import type {ExportLink} from './linkQueries.ts';
 import type {ExportRequest} from './schemas.ts';
@@ -78,11 +79,7 @@ const ORDERS: Dataset = {
          coalesce(-sum(amount_cents) FILTER (WHERE kind = 'refund'), 0) AS refunds_cents,
          coalesce(-sum(amount_cents) FILTER (WHERE kind = 'exchange_credit'), 0)
            AS exchange_credits_cents
-       FROM money_movements
-       WHERE order_id = orders.id AND kind <> 'sale'
-         -- The view finds refunds through an index by their id, not by their order's.
-         AND (refund_id IS NULL
-           OR refund_id = ANY (ARRAY(SELECT id FROM refunds WHERE order_id = orders.id)))
+       FROM (${buildAdjustmentsQuery('orders.id')}) AS movements
      ) AS later
      WHERE ${buildPeriodCondition('paid_at')}`,
   ),
