@@ -21,7 +21,7 @@ function restrictImports(files, patterns) {
 }
 
 export default defineConfig(
-  globalIgnores(['dist', '**/generated*']),
+  globalIgnores(['build', 'dist', '**/generated*']),
   js.configs.recommended,
   tseslint.configs.strict,
   {
