@@ -27,11 +27,13 @@ test('catalog', async ({app, server, saveScreenshot}) => {
   await app.getButton('Mara Quill, 3 ticket types').click();
   await saveScreenshot('guest-tickets');
   await app.getButton('Close').click();
+  await app.getField('Search guests').fill('wren');
   await app.getButton('Wren Castell').click();
   await saveScreenshot('guest-tickets-empty');
   await app.getButton('Close').click();
   await app.getField('Search guests').fill('zed');
   await saveScreenshot('guests-no-match');
+  await app.getButton('Clear search').click();
 
   await app.openTab('Schedule');
   await expect(app.getButton('Opening Ceremony')).toBeVisible();
@@ -44,6 +46,12 @@ test('catalog', async ({app, server, saveScreenshot}) => {
   await app.getField('Search tickets').fill('backstage');
   await app.setConnected(false);
   await saveScreenshot('sell-offline-no-match');
+  await app.getButton('Clear search').click();
+  await saveEachTab({app, saveScreenshot}, 'offline');
+  await app.openTab('Lookup');
+  await saveScreenshot('lookup-offline');
+  await app.getButton('Approvals').click();
+  await saveScreenshot('approvals-offline');
 });
 
 test('catalog loading', async ({app, server, saveScreenshot}) => {

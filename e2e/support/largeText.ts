@@ -2,13 +2,15 @@ import type {Page} from '@playwright/test';
 
 /** Runs in the page. Applies the text props that react-native-web drops. */
 function scaleText(fontScale: number) {
+  const scaledElements = new WeakMap();
+
+  /** Merges the props of the components between `element` and its parent element. */
   function getTextProps(element: HTMLElement) {
-    const fiberKey = Object.keys(element).find(key =>
-      key.startsWith('__reactFiber$'),
-    );
-    // The host element's parents up to the next host element include its Text or TextInput.
-    let fiber = fiberKey && element[fiberKey].return;
+    const [, hostFiber] =
+      Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ??
+      [];
     const props = {};
+    let fiber = hostFiber?.return;
     for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
       Object.assign(props, fiber.memoizedProps);
     }
@@ -16,32 +18,43 @@ function scaleText(fontScale: number) {
   }
 
   function scaleElement(element: HTMLElement) {
-    const props = getTextProps(element);
-    if (props.allowFontScaling === false) {
+    const {style, textContent} = element;
+    const previous = scaledElements.get(element);
+    const isScaled = previous?.scaledSize === style.fontSize;
+    if (isScaled && previous.textContent === textContent) {
       return;
     }
-    const {style} = element;
-    style.fontSize = style.lineHeight = '';
-    const {fontSize, lineHeight} = getComputedStyle(element);
-    const scale = Math.min(fontScale, props.maxFontSizeMultiplier ?? fontScale);
+    const props = getTextProps(element);
+    const scale =
+      props.allowFontScaling === false
+        ? 1
+        : Math.min(fontScale, props.maxFontSizeMultiplier ?? fontScale);
+    const {fontSize, lineHeight} = isScaled
+      ? previous
+      : getComputedStyle(element);
+
     style.fontSize = `${parseFloat(fontSize) * scale}px`;
     style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     if (props.adjustsFontSizeToFit) {
-      const fitRatio = element.clientWidth / (element.scrollWidth + 2);
+      const fitRatio = element.clientWidth / (element.scrollWidth + 10);
       style.fontSize = `${parseFloat(style.fontSize) * fitRatio}px`;
     }
+    scaledElements.set(element, {
+      fontSize,
+      lineHeight,
+      textContent,
+      scaledSize: style.fontSize,
+    });
   }
 
-  new MutationObserver(() => {
-    document
-      .querySelectorAll<HTMLElement>('[dir=auto], input, textarea')
-      .forEach(element => {
-        if (element.dataset.scaledText !== element.textContent) {
-          element.dataset.scaledText = element.textContent;
-          scaleElement(element);
-        }
-      });
-  }).observe(document, {childList: true, characterData: true, subtree: true});
+  // The card form is a web page in a frame, which ignores the system text size.
+  if (window === window.top) {
+    new MutationObserver(() =>
+      document
+        .querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input')
+        .forEach(scaleElement),
+    ).observe(document, {childList: true, characterData: true, subtree: true});
+  }
 }
 
 /** Approximates the system text size, which react-native-web fixes at 1. */

@@ -15,6 +15,7 @@ interface Props {
   badge?: ReactNode;
   /** Marks a row that opens something. */
   hasChevron?: boolean;
+  isMuted?: boolean;
 }
 
 /** A title and caption that wrap, beside an amount. */
@@ -26,17 +27,21 @@ export function AmountRow({
   leading,
   badge,
   hasChevron,
+  isMuted,
 }: Props) {
+  const color = isMuted ? 'textSecondary' : 'text';
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.content}>
         <View style={styles.text}>
-          <Text variant="rowTitle">{title}</Text>
+          <Text variant="rowTitle" color={color}>
+            {title}
+          </Text>
           {caption ? <Text variant="caption">{caption}</Text> : null}
           {badge && <View style={styles.badge}>{badge}</View>}
         </View>
-        <Text variant="rowTitle" color={amountColor} isNumeric>
+        <Text variant="rowTitle" color={amountColor ?? color} isNumeric>
           {amount}
         </Text>
       </View>

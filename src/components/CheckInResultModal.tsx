@@ -80,10 +80,19 @@ function ResultView({
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.content}>
         <StatusRings icon={ICONS[tone]} color={foreground} size={ringSize} />
-        <Text role="heading" variant="display" color={textColor} isCentered>
+        <Text
+          role="heading"
+          variant="display"
+          color={textColor}
+          isCentered
+          style={styles.text}>
           {title}
         </Text>
-        <Text variant="subheading" color={textColor} isCentered>
+        <Text
+          variant="subheading"
+          color={textColor}
+          isCentered
+          style={styles.text}>
           {subtitle}
         </Text>
         {ticket && (
@@ -189,6 +198,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
+  text: {alignSelf: 'stretch'},
   ticket: {
     width: '100%',
     maxWidth: 600,

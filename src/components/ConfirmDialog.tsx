@@ -1,5 +1,10 @@
-import type {ReactNode} from 'react';
-import {Platform, useWindowDimensions, View} from 'react-native';
+import {useRef, type ReactNode} from 'react';
+import {
+  Platform,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+} from 'react-native';
 import Dialog from 'react-native-dialog';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useOverlayRegistration} from '../hooks/useOverlays';
@@ -53,6 +58,7 @@ export function ConfirmDialog({
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
   const isMotionReduced = useReduceMotion();
+  const scrollRef = useRef<ScrollView>(null);
   useOverlayRegistration();
 
   const keyboardHeight = hasTextField ? height * KEYBOARD_HEIGHT_RATIO : 0;
@@ -79,6 +85,11 @@ export function ConfirmDialog({
       blurStyle={styles.background}
       headerStyle={styles.header}>
       <ScrollContent
+        ref={scrollRef}
+        // The field and its error come last, below the fold when the text is large.
+        onContentSizeChange={() =>
+          hasTextField && scrollRef.current?.scrollToEnd({animated: false})
+        }
         onAccessibilityEscape={onCancel}
         alwaysBounceVertical={false}
         style={styles.scroll}
@@ -134,5 +145,5 @@ const useStyles = createStyles(({colors}) => ({
     padding: spacing.xl,
     paddingTop: spacing.md,
   },
-  button: {flexGrow: 1},
+  button: {flexGrow: 1, maxWidth: '100%'},
 }));

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {radii, spacing, useTheme, type Tone} from '../styles';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -31,17 +32,25 @@ export function Notice({
   style,
 }: Props) {
   const {solid, fill, border} = useTheme().tones[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement(tone === 'neutral' ? undefined : message);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       style={[
         styles.notice,
+        isLargeText && styles.wrapping,
         {backgroundColor: fill, borderColor: border},
         style,
       ]}>
-      <Icon name={icon} size={20} color={solid} />
-      <Text variant="notice" style={[styles.message, {color: solid}]}>
+      {!isLargeText && <Icon name={icon} size={20} color={solid} />}
+      <Text
+        variant="notice"
+        style={[
+          styles.message,
+          isLargeText && styles.wideMessage,
+          {color: solid},
+        ]}>
         {message}
       </Text>
       {action}
@@ -59,4 +68,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   message: {flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md},
+  // Large text replaces the icon and moves a link to its own line.
+  wrapping: {flexWrap: 'wrap', rowGap: 0},
+  wideMessage: {flexBasis: '80%'},
 });

@@ -1,5 +1,4 @@
-import {StyleSheet} from 'react-native';
-import {useTheme} from '../styles';
+import {createStyles, useTheme} from '../styles';
 import {AmountRow} from './AmountRow';
 import {Card} from './Card';
 import {Icon} from './Icon';
@@ -16,6 +15,7 @@ interface Props {
 
 /** A ticket or ticket type to choose, with its amount. */
 export function OptionCard({isChecked, isDisabled, onPress, ...row}: Props) {
+  const styles = useStyles();
   const {colors} = useTheme();
   const isCheckbox = isChecked !== undefined;
   const checkbox = isChecked ? (
@@ -31,14 +31,19 @@ export function OptionCard({isChecked, isDisabled, onPress, ...row}: Props) {
       isSelected={isChecked}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={styles.card}>
+      style={[styles.card, isDisabled && styles.disabledCard]}>
       <AmountRow
         {...row}
+        isMuted={isDisabled}
         leading={isCheckbox && checkbox}
-        hasChevron={!isCheckbox}
+        hasChevron={!isCheckbox && !isDisabled}
       />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({card: {paddingVertical: 12}});
+const useStyles = createStyles(({colors}) => ({
+  card: {paddingVertical: 12},
+  // Greyed by color instead of opacity, because the caption explains why it is disabled.
+  disabledCard: {opacity: 1, backgroundColor: colors.background},
+}));

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {createStyles, radii, sizes, spacing} from '../styles';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -18,6 +19,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SelectionProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map(option => {
@@ -28,7 +30,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}>
+            style={[styles.touchTarget, !isLargeText && styles.equalWidth]}>
             <View
               style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -48,12 +50,14 @@ export function SegmentedControl<Value>({
 const useStyles = createStyles(({colors, tones}) => ({
   control: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radii.input + 2,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  touchTarget: {flex: 1, minHeight: sizes.touchTarget, padding: 3},
+  touchTarget: {flexGrow: 1, minHeight: sizes.touchTarget, padding: 3},
+  equalWidth: {flexBasis: 0},
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

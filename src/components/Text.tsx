@@ -1,4 +1,9 @@
-import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
+import {
+  PixelRatio,
+  Text as NativeText,
+  StyleSheet,
+  type TextProps,
+} from 'react-native';
 import {
   getMaxFontScale,
   typography,
@@ -16,6 +21,13 @@ interface Props extends TextProps {
   isNumeric?: boolean;
 }
 
+/** Larger text gets more lines, so that it is truncated no earlier. A single line stays one. */
+function scaleLineLimit(lineCount: number | undefined) {
+  return lineCount && lineCount > 1
+    ? Math.round(lineCount * Math.max(PixelRatio.getFontScale(), 1))
+    : lineCount;
+}
+
 export function Text({
   variant = 'body',
   color = variant === 'caption' || variant === 'label'
@@ -23,6 +35,7 @@ export function Text({
     : 'text',
   isCentered,
   isNumeric,
+  numberOfLines,
   style,
   ...textProps
 }: Props) {
@@ -30,6 +43,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
+      numberOfLines={scaleLineLimit(numberOfLines)}
       style={[
         typography[variant],
         {color: colors[color]},

@@ -96,10 +96,12 @@ const useStyles = createStyles(({colors}) => ({
   holderRow: {
     minHeight: 26,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    alignContent: 'center',
+    columnGap: spacing.sm,
   },
-  holder: {flex: 1},
+  holder: {flexGrow: 1, flexBasis: '50%'},
   perforation: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../styles';
+import {getMaxFontScale, spacing} from '../styles';
 import {AccountButton} from './AccountButton';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -31,7 +31,11 @@ export function TitleHeader({
   const titles = (
     <>
       <View style={styles.labelRow}>
-        <Text variant="label" numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={getMaxFontScale('title')}
+          style={styles.label}>
           {label}
         </Text>
         {switcher && <Icon name="chevron-down" size={15} />}

@@ -50,5 +50,8 @@ export type TextVariant = keyof typeof typography;
 
 /** Body text scales to 200%; headings, which start large, scale less. */
 export function getMaxFontScale(variant: TextVariant): number {
+  if (variant === 'subheading') {
+    return 1.6;
+  }
   return typography[variant].fontSize >= typography.heading.fontSize ? 1.4 : 2;
 }

@@ -67,7 +67,9 @@ export function OrderDetailScreen({
         <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
           <View style={styles.summary}>
             {!isBadgeInHeader && badge}
-            <Text color="textSecondary">{describeOrder(order)}</Text>
+            <Text color="textSecondary" style={styles.description}>
+              {describeOrder(order)}
+            </Text>
           </View>
           {error && !isOffline && (
             <Notice
@@ -97,5 +99,6 @@ export function OrderDetailScreen({
 }
 
 const styles = StyleSheet.create({
+  description: {alignSelf: 'stretch'},
   summary: {alignItems: 'flex-start', gap: spacing.sm},
 });

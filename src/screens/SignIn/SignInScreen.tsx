@@ -167,6 +167,9 @@ const styles = StyleSheet.create({
   codeHeader: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.md,
     alignItems: 'center',
     justifyContent: 'space-between',
   },

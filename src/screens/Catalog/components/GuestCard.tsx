@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Guest} from '../../../api/generatedApi';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {spacing} from '../../../styles';
 import {formatCount} from '../../../utils/text';
 import {GuestPhoto} from './GuestPhoto';
@@ -14,15 +15,16 @@ interface Props {
 
 export const GuestCard = memo(function GuestCardView({guest, onPress}: Props) {
   const ticketTypes = formatCount(guest.ticketTypeIds.length, 'ticket type');
+  const isRow = useIsLargeText();
   return (
     <Card
       aria-label={`${guest.name}, ${ticketTypes}`}
       onPress={() => onPress(guest)}
-      style={styles.card}>
+      style={[styles.card, isRow && styles.row]}>
       <GuestPhoto
         guest={guest}
-        initialsVariant="display"
-        style={styles.photo}
+        initialsVariant={isRow ? 'heading' : 'display'}
+        style={isRow ? styles.rowPhoto : styles.photo}
       />
       <View style={styles.details}>
         <Text variant="rowTitle" numberOfLines={2}>
@@ -37,5 +39,7 @@ export const GuestCard = memo(function GuestCardView({guest, onPress}: Props) {
 const styles = StyleSheet.create({
   card: {flexGrow: 1, padding: 0, overflow: 'hidden'},
   photo: {width: '100%', aspectRatio: 1.12},
-  details: {paddingHorizontal: spacing.md, paddingVertical: 10},
+  row: {flexDirection: 'row'},
+  rowPhoto: {width: 96, minHeight: 96},
+  details: {flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: 10},
 });

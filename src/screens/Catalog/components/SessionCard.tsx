@@ -5,13 +5,12 @@ import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {spacing} from '../../../styles';
 import {formatEventTime} from '../../../utils/eventTime';
 import {formatCount} from '../../../utils/text';
 
 const TIME_COLUMN_WIDTH = 72;
-/** Above this text size the times move from their column to a line above the title. */
-const MAX_COLUMN_FONT_SCALE = 1.3;
 
 interface Props {
   session: Session;
@@ -25,7 +24,7 @@ export const SessionCard = memo(function SessionCardView({
   onPress,
 }: Props) {
   const {fontScale} = useWindowDimensions();
-  const isStacked = fontScale > MAX_COLUMN_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const startTime = formatEventTime(session.startsAt);
   const endTime = formatEventTime(session.endsAt);
   const ticketTypes = formatCount(session.ticketTypeIds.length, 'ticket type');

@@ -54,6 +54,11 @@ export function TicketResultCard({ticket, isCheckingIn, onCheckIn}: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  details: {flex: 1, gap: 2},
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  details: {flexGrow: 1, flexBasis: '55%', gap: 2},
 });

@@ -106,6 +106,7 @@ export function VoucherDetails({code, onClear}: Props) {
 const styles = StyleSheet.create({
   balanceHeader: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Exchange, Order, OrderRefunds} from '../../../api/generatedApi';
 import {ActionBar} from '../../../components/ActionBar';
@@ -8,12 +8,10 @@ import {
   hasRefundableItems,
   listAvailableTickets,
 } from '../../../features/orders/tickets';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useIsOffline} from '../../../hooks/useIsOffline';
 import {useHasPermission} from '../../../hooks/useWorkspace';
 import {PendingActions} from './PendingActions';
-
-/** With larger text, the two labels no longer fit side by side on a phone. */
-const MAX_ROW_FONT_SCALE = 1.3;
 
 interface Props {
   order: Order;
@@ -25,7 +23,7 @@ interface Props {
 export function OrderActions({order, orderRefunds, pendingExchange}: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
+  const isRow = !useIsLargeText();
   const isOffline = useIsOffline();
   const canSell = useHasPermission('sell');
   const canExchange = useHasPermission('exchange');
