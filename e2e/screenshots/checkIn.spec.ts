@@ -34,6 +34,13 @@ test('check-in', async ({app, server, page, saveScreenshot}) => {
     reason: 'Ill',
     ticketIds: [tickets[2].id],
   });
+  // The README shows the repeat scan, so the generated address is replaced.
+  await page.route('**/api/events/*/check-ins', async route => {
+    const response = await route.fetch();
+    const {email} = scenario.logins.supervisor;
+    const body = (await response.text()).replace(email, 'sam@example.com');
+    await route.fulfill({response, body});
+  });
   await app.openEvent(scenario, 'ticket_taker');
   await expect(app.getField('1 of 3 checked in')).toBeVisible();
   await saveScreenshot('check-in');
