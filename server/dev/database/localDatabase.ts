@@ -11,10 +11,9 @@ const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const DEFAULT_DATABASE_NAME = 'foyer_dev';
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
+// The repository's .env only: server/.env holds production's DATABASE_URL.
 dotenv.config({
-  path: ['../../.env', '../../../.env'].map(path =>
-    fileURLToPath(new URL(path, import.meta.url)),
-  ),
+  path: fileURLToPath(new URL('../../../.env', import.meta.url)),
   quiet: true,
 });
 
@@ -49,7 +48,7 @@ function createStartupError(cause: unknown): Error {
   const {message, code} = cause as NodeJS.ErrnoException;
   return new StartupError(
     `Cannot use PostgreSQL (${message || code}). Start PostgreSQL 15 or later and set DATABASE_URL, ` +
-      'in the environment or in .env, to a role that may create databases: ' +
+      "in the environment or in the repository root's .env, to a role that may create databases: " +
       'postgres://user:password@localhost:5432/foyer_dev',
   );
 }
