@@ -3,6 +3,7 @@ import {
   parseCents,
   parseCount,
   parseRate,
+  parseWholePercent,
 } from '../../admin/src/utils/decimal.ts';
 
 describe('parseCents', () => {
@@ -39,6 +40,12 @@ describe('parseRate', () => {
 
   test('refuses a fifth decimal', () => {
     expect(parseRate('8.87501')).toBeNaN();
+  });
+});
+
+describe('parseWholePercent', () => {
+  test.each(['15', '15%', ' 15 % '])('reads %s as 15', text => {
+    expect(parseWholePercent(text)).toBe(15);
   });
 });
 

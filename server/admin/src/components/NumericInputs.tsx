@@ -1,7 +1,12 @@
 import {TextInput, type TextInputProps} from '@mantine/core';
 import {useState} from 'react';
 import {useOrganization} from '../layout/scope.ts';
-import {parseCents, parseCount, parseRate} from '../utils/decimal.ts';
+import {
+  parseCents,
+  parseCount,
+  parseRate,
+  parseWholePercent,
+} from '../utils/decimal.ts';
 import {getCurrencySymbol} from '../utils/format.ts';
 
 export interface NumericInputProps extends Omit<
@@ -75,6 +80,19 @@ export function RateInput(props: NumericInputProps) {
       rightSectionPointerEvents="none"
       parseText={parseRate}
       formatValue={ppm => String(ppm / 10_000)}
+      {...props}
+    />
+  );
+}
+
+export function WholePercentInput(props: NumericInputProps) {
+  return (
+    <NumericInput
+      inputMode="numeric"
+      rightSection="%"
+      rightSectionPointerEvents="none"
+      parseText={parseWholePercent}
+      formatValue={String}
       {...props}
     />
   );

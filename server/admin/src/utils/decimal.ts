@@ -27,6 +27,10 @@ export function parseRate(text: string): number {
   return parseDecimal(text.replace(/[\s%]/g, ''), 4);
 }
 
+export function parseWholePercent(text: string): number {
+  return parseCount(text.replace('%', ''));
+}
+
 export function parseCount(text: string): number {
   return parseDecimal(removeGrouping(text.replace(/\s/g, '')), 0);
 }

@@ -4,7 +4,11 @@ import {useRef} from 'react';
 import {api, type Schemas} from '../../api/client.ts';
 import {FormModal} from '../../components/FormModal.tsx';
 import {LocalTimeInput} from '../../components/LocalTimeInput.tsx';
-import {CountInput, MoneyInput} from '../../components/NumericInputs.tsx';
+import {
+  CountInput,
+  MoneyInput,
+  WholePercentInput,
+} from '../../components/NumericInputs.tsx';
 import {useEvent} from '../../layout/scope.ts';
 import {formatLocalTime, formatTimezone} from '../../utils/format.ts';
 import {notifySuccess} from '../../utils/notify.tsx';
@@ -108,9 +112,8 @@ export function PromoCodeDialog({
           {...form.getInputProps('kind')}
         />
         {form.values.kind === 'percent' ? (
-          <CountInput
+          <WholePercentInput
             label="Percent off"
-            rightSection="%"
             {...form.getInputProps('value')}
           />
         ) : (
