@@ -90,7 +90,7 @@ test('points Box Office staff to the app', async ({admin, server}) => {
   await expect(admin.getHeading('No console access')).toBeVisible();
 });
 
-test('returns to sign-in when the session is revoked', async ({
+test('returns to sign-in and says why when the session is revoked', async ({
   admin,
   server,
 }) => {
@@ -101,6 +101,7 @@ test('returns to sign-in when the session is revoked', async ({
   await server.withLogin(logins.full_admin).send('POST', '/auth/sign-out');
   await admin.page.reload();
 
+  await expect(admin.getText('Your session has ended')).toBeVisible();
   await expect(admin.getButton('Sign in')).toBeVisible();
 });
 

@@ -1,6 +1,7 @@
 import createFetchClient from 'openapi-fetch';
 import createQueryHooks from 'openapi-react-query';
 import {getSessionToken, setSessionToken} from '../auth/sessionToken.ts';
+import {notifyError} from '../utils/notify.tsx';
 import type {components, paths} from './generatedSchema.ts';
 
 export type Schemas = components['schemas'];
@@ -24,8 +25,10 @@ fetchClient.use({
       throw new Error(`Unexpected response with status ${response.status}.`);
     }
     const problem: Schemas['Problem'] = await response.clone().json();
-    if (problem.code === 'unauthenticated') {
+    // Several requests can be refused together; the first one signs out.
+    if (problem.code === 'unauthenticated' && getSessionToken()) {
       setSessionToken(null);
+      notifyError(problem);
     }
   },
 });
