@@ -37,6 +37,26 @@ test('prices the next sale with the saved policy', async ({admin, server}) => {
   expect(order.billing.totals.totalCents).toBe(5720);
 });
 
+test('keeps what another admin saved while the form was open', async ({
+  admin,
+  server,
+}) => {
+  const scenario = await server.createScenario();
+  await admin.openEventPage(scenario, 'settings');
+  await admin.getField('Name').fill('Renamed Expo');
+  await server
+    .withLogin(scenario.logins.full_admin)
+    .send('PATCH', `/events/${scenario.events[0].id}/settings`, {
+      taxMode: 'additive',
+      taxRatePpm: 88_750,
+    });
+
+  await admin.getButton('Save changes').click();
+
+  await expect(admin.getField('Tax rate')).toHaveValue('8.875');
+  await expect(admin.getField('Name')).toHaveValue('Renamed Expo');
+});
+
 test('explains a tax rate above 100%', async ({admin, server}) => {
   await admin.openEventPage(await server.createScenario(), 'settings');
   await editPolicy(admin);

@@ -28,7 +28,7 @@ async function createChanges() {
   const member = `${organizationPath}/staff/${(await office.signInAs('box_office')).userId}`;
 
   const itemChanges = {
-    ticket_type_updated: ['PUT', ticketType, {...TICKET_TYPE, name: 'Renamed'}],
+    ticket_type_updated: ['PATCH', ticketType, {name: 'Renamed'}],
     ticket_type_archived: [
       'PUT',
       `${ticketType}/archive-state`,
@@ -59,7 +59,7 @@ async function createChanges() {
   const changes = {
     ...itemChanges,
     event_created: ['POST', `${organizationPath}/events`, eventInput],
-    event_updated: ['PUT', eventPath, eventInput],
+    event_updated: ['PATCH', eventPath, {autoCheckin: true}],
     event_archived: ['PUT', `${eventPath}/archive-state`, {isArchived: true}],
     ticket_type_created: ['POST', `${eventPath}/ticket-types`, TICKET_TYPE],
     guest_created: ['POST', `${eventPath}/guests`, GUEST],

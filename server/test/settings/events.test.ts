@@ -15,10 +15,7 @@ const POLICY = {
 };
 
 function updateEvent(office, changes) {
-  return office.client.put(office.eventPath, {
-    ...office.eventInput,
-    ...changes,
-  });
+  return office.client.patch(office.eventPath, changes);
 }
 
 function getQuote({client, eventId, ticketTypeId}) {
@@ -100,7 +97,7 @@ describe('event settings', () => {
 
     const responses = [
       await office.client.post(`${office.organizationPath}/events`, input),
-      await office.client.put(office.eventPath, input),
+      await office.client.patch(office.eventPath, input),
     ];
 
     const refusal = {body: {code: 'not_found', field: 'processorAccountId'}};

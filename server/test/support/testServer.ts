@@ -74,6 +74,7 @@ async function startTestServer() {
       send,
       get: url => send('GET', url),
       post: (url, payload?, options?) => send('POST', url, payload, options),
+      patch: (url, payload) => send('PATCH', url, payload),
       put: (url, payload) => send('PUT', url, payload),
       delete: url => send('DELETE', url),
     };

@@ -14,6 +14,7 @@ import {ErrorAlert} from '../../components/ErrorAlert.tsx';
 import {Section} from '../../components/Section.tsx';
 import {useFormSubmit} from '../../hooks/useFormSubmit.ts';
 import {useLeaveConfirmation} from '../../hooks/useLeaveConfirmation.ts';
+import {getChanges} from '../../utils/getChanges.ts';
 import {PROCESSOR_LABELS} from '../processorAccounts/processors.ts';
 import classes from './EventForm.module.css';
 import {
@@ -29,7 +30,10 @@ interface EventFormProps<Result> {
   initialValues: EventFormValues;
   accounts: Schemas['ProcessorAccount'][];
   isNew?: boolean;
-  onSave: (input: Schemas['EventInput']) => Promise<Result>;
+  onSave: (
+    input: Schemas['EventInput'],
+    changes: Schemas['EventChanges'],
+  ) => Promise<Result>;
   onSaved: (result: Result) => void;
 }
 
@@ -43,7 +47,12 @@ export function EventForm<Result>({
   const form = useForm({initialValues, validate: EVENT_VALIDATION});
   useLeaveConfirmation(() => form.isDirty());
   const {handleSubmit, error} = useFormSubmit(form, async values => {
-    const result = await onSave(createEventInput(values));
+    const input = createEventInput(values);
+    const changes = getChanges(
+      createEventInput(form.getInitialValues()),
+      input,
+    );
+    const result = await onSave(input, changes);
     form.resetDirty(values);
     onSaved(result);
   });
@@ -66,7 +75,6 @@ export function EventForm<Result>({
               <TimezoneSelect
                 label="Time zone"
                 description="For the schedule and daily totals."
-
                 {...form.getInputProps('timezone')}
               />
               <Select

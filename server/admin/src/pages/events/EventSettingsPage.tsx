@@ -1,5 +1,6 @@
 import {Alert, Button} from '@mantine/core';
 import {IconArchive, IconArchiveOff} from '@tabler/icons-react';
+import {useState} from 'react';
 import {api} from '../../api/client.ts';
 import {Page} from '../../components/Page.tsx';
 import {QueryState} from '../../components/QueryState.tsx';
@@ -14,11 +15,14 @@ export default function EventSettingsPage() {
   const event = useEvent();
   const params = {path: {eventId: event.id}};
   const accounts = useProcessorAccounts();
-  const updateEvent = api.useMutation('put', '/events/{eventId}/settings');
+  const updateEvent = api.useMutation('patch', '/events/{eventId}/settings');
   const updateArchived = api.useMutation(
     'put',
     '/events/{eventId}/settings/archive-state',
   );
+
+  // A save remounts the form, so that it also shows other users' changes.
+  const [saveCount, setSaveCount] = useState(0);
 
   function setArchived(isArchived: boolean) {
     notifyOutcome(
@@ -60,10 +64,16 @@ export default function EventSettingsPage() {
       <QueryState query={accounts}>
         {({items}) => (
           <EventForm
+            key={saveCount}
             initialValues={getFormValues(event)}
             accounts={items}
-            onSave={body => updateEvent.mutateAsync({params, body})}
-            onSaved={() => notifySuccess('Settings saved')}
+            onSave={(_input, changes) =>
+              updateEvent.mutateAsync({params, body: changes})
+            }
+            onSaved={() => {
+              setSaveCount(saveCount + 1);
+              notifySuccess('Settings saved');
+            }}
           />
         )}
       </QueryState>

@@ -6,6 +6,7 @@ import {CountInput, MoneyInput} from '../../components/NumericInputs.tsx';
 import {SwitchField} from '../../components/SwitchField.tsx';
 import {useEvent} from '../../layout/scope.ts';
 import {formatNumber} from '../../utils/format.ts';
+import {getChanges} from '../../utils/getChanges.ts';
 import {notifySuccess} from '../../utils/notify.tsx';
 import {
   normalizeOptionalUrl,
@@ -30,7 +31,7 @@ export function TicketTypeDialog({ticketType, onClose}: TicketTypeDialogProps) {
     '/events/{eventId}/settings/ticket-types',
   );
   const update = api.useMutation(
-    'put',
+    'patch',
     '/events/{eventId}/settings/ticket-types/{ticketTypeId}',
   );
   const soldCount = ticketType?.soldCount ?? 0;
@@ -65,7 +66,7 @@ export function TicketTypeDialog({ticketType, onClose}: TicketTypeDialogProps) {
     await (ticketType
       ? update.mutateAsync({
           params: {path: {eventId, ticketTypeId: ticketType.id}},
-          body,
+          body: getChanges(ticketType, body),
         })
       : create.mutateAsync({params: {path: {eventId}}, body}));
     notifySuccess('Ticket type saved');

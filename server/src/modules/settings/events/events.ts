@@ -11,7 +11,7 @@ import {
   updateEvent,
   updateEventArchived,
 } from './queries.ts';
-import type {EventInput} from './schemas.ts';
+import type {EventChanges, EventInput} from './schemas.ts';
 
 function isKnownToNode(timezone: string): boolean {
   return !Number.isNaN(tzOffset(timezone, new Date()));
@@ -51,16 +51,18 @@ export async function editEvent(
   pool: pg.Pool,
   actor: Actor,
   eventId: string,
-  input: EventInput,
+  changes: EventChanges,
 ) {
-  await assertTimezone(pool, input.timezone);
+  if (changes.timezone) {
+    await assertTimezone(pool, changes.timezone);
+  }
   await changeSettings(pool, actor, 'event_updated', async transaction => {
     const {timezone} = await lockEvent(transaction, eventId);
-    if (timezone !== input.timezone) {
-      await moveToTimezone(transaction, eventId, timezone, input.timezone);
+    if (changes.timezone && changes.timezone !== timezone) {
+      await moveToTimezone(transaction, eventId, timezone, changes.timezone);
     }
-    const event = await updateEvent(transaction, eventId, input);
-    return {eventId: requireFound(event, 'processorAccountId').id, ...input};
+    const event = await updateEvent(transaction, eventId, changes);
+    return {...requireFound(event, 'processorAccountId'), ...changes};
   });
 }
 

@@ -6,7 +6,7 @@ import {
   type Database,
   type Transaction,
 } from '../../../db/query.ts';
-import type {EventInput, EventSettings} from './schemas.ts';
+import type {EventChanges, EventInput, EventSettings} from './schemas.ts';
 
 export function listEventSettings(db: Database, orgId: string) {
   return queryRows<EventSettings>(
@@ -28,7 +28,7 @@ export function listEventSettings(db: Database, orgId: string) {
   );
 }
 
-function listEventValues(event: EventInput) {
+function listEventValues(event: EventChanges) {
   return [
     event.processorAccountId,
     event.name,
@@ -62,23 +62,34 @@ export function insertEvent(db: Transaction, orgId: string, event: EventInput) {
   );
 }
 
-/** Returns undefined when the processor account is not the organization's. */
+/**
+ * Keeps the columns that `changes` omits. Returns undefined when the processor
+ * account is not the organization's.
+ */
 export function updateEvent(
   db: Transaction,
   eventId: string,
-  event: EventInput,
+  changes: EventChanges,
 ) {
-  return queryOptionalRow<{id: string}>(
+  return queryOptionalRow<{eventId: string; name: string}>(
     db,
     `UPDATE events SET psp = account.psp, psp_account_ref = account.id,
-       name = $3, timezone = $4, charge_service_fee = $5, service_fee_cents = $6,
-       charge_processing_fee = $7, processing_fee_pct = $8 / 1e6,
-       tax_mode = $9, tax_rate = $10 / 1e6, accept_promos = $11,
-       refund_needs_approval = $12, auto_checkin = $13
+       name = coalesce($3, events.name),
+       timezone = coalesce($4, timezone),
+       charge_service_fee = coalesce($5, charge_service_fee),
+       service_fee_cents = coalesce($6, service_fee_cents),
+       charge_processing_fee = coalesce($7, charge_processing_fee),
+       processing_fee_pct = coalesce($8 / 1e6, processing_fee_pct),
+       tax_mode = coalesce($9, tax_mode),
+       tax_rate = coalesce($10 / 1e6, tax_rate),
+       accept_promos = coalesce($11, accept_promos),
+       refund_needs_approval = coalesce($12, refund_needs_approval),
+       auto_checkin = coalesce($13, auto_checkin)
      FROM processor_accounts AS account
-     WHERE events.id = $1 AND account.id = $2 AND account.org_id = events.org_id
-     RETURNING events.id`,
-    [eventId, ...listEventValues(event)],
+     WHERE events.id = $1 AND account.id = coalesce($2, psp_account_ref)
+       AND account.org_id = events.org_id
+     RETURNING events.id AS event_id, events.name`,
+    [eventId, ...listEventValues(changes)],
   );
 }
 

@@ -21,6 +21,7 @@ import {
 } from './events.ts';
 import {listEventSettings} from './queries.ts';
 import {
+  EventChangesSchema,
   EventInputSchema,
   EventSettingsSchema,
   ExamplePriceQuerySchema,
@@ -62,16 +63,16 @@ export const eventSettingsRoutes: Routes = async (app, {context: {pool}}) => {
     },
   );
 
-  app.put(
+  app.patch(
     '/events/:eventId/settings',
     {
       config: {access: 'manage_settings'},
       schema: {
         operationId: 'updateEvent',
-        summary: "Replace an event's details and box-office policy",
+        summary: "Change an event's details and box-office policy",
         tags: ['console'],
         params: EventParams,
-        body: EventInputSchema,
+        body: EventChangesSchema,
         response: EMPTY_RESPONSE,
       },
     },

@@ -28,6 +28,12 @@ const eventFields = {
 export const EventInputSchema = Input(eventFields, 'EventInput');
 export type EventInput = Static<typeof EventInputSchema>;
 
+export const EventChangesSchema = Input(
+  Type.Partial(EventInputSchema).properties,
+  'EventChanges',
+);
+export type EventChanges = Static<typeof EventChangesSchema>;
+
 export const EventSettingsSchema = Type.Object(
   {
     id: Id,

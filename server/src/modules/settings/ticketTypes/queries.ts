@@ -5,7 +5,11 @@ import {
   type Database,
   type Transaction,
 } from '../../../db/query.ts';
-import type {TicketTypeInput, TicketTypeSettings} from './schemas.ts';
+import type {
+  TicketTypeChanges,
+  TicketTypeInput,
+  TicketTypeSettings,
+} from './schemas.ts';
 
 type ChangedRow = {ticketTypeId: string; name: string};
 
@@ -36,7 +40,7 @@ export function listIdsByName(db: Database, eventId: string, name: string) {
   );
 }
 
-function listTicketTypeValues(input: TicketTypeInput) {
+function listTicketTypeValues(input: TicketTypeChanges) {
   const {name, category, priceCents, stock, requiresHolder, waiverUrl} = input;
   return [name, category, priceCents, stock, requiresHolder, waiverUrl];
 }
@@ -57,19 +61,30 @@ export function insertTicketType(
   );
 }
 
+/** Keeps the columns that `changes` omits. Null clears `stock` or `waiverUrl`. */
 export function updateTicketType(
   db: Transaction,
   eventId: string,
   id: string,
-  input: TicketTypeInput,
+  changes: TicketTypeChanges,
 ) {
   return queryOptionalRow<ChangedRow>(
     db,
-    `UPDATE ticket_types SET name = $3, category = $4, price_cents = $5, stock = $6,
-       requires_holder = $7, waiver_url = $8
+    `UPDATE ticket_types SET name = coalesce($3, name),
+       category = coalesce($4, category),
+       price_cents = coalesce($5, price_cents),
+       stock = CASE WHEN $9 THEN $6 ELSE stock END,
+       requires_holder = coalesce($7, requires_holder),
+       waiver_url = CASE WHEN $10 THEN $8 ELSE waiver_url END
      WHERE event_id = $1 AND id = $2
      RETURNING id AS ticket_type_id, name`,
-    [eventId, id, ...listTicketTypeValues(input)],
+    [
+      eventId,
+      id,
+      ...listTicketTypeValues(changes),
+      changes.stock !== undefined,
+      changes.waiverUrl !== undefined,
+    ],
   );
 }
 

@@ -8,6 +8,7 @@ import {
 } from '../schemas.ts';
 import {listTicketTypeSettings} from './queries.ts';
 import {
+  TicketTypeChangesSchema,
   TicketTypeInputSchema,
   TicketTypeParams,
   TicketTypeSettingsSchema,
@@ -63,16 +64,16 @@ export const ticketTypeSettingsRoutes: Routes = async (
     },
   );
 
-  app.put(
+  app.patch(
     '/events/:eventId/settings/ticket-types/:ticketTypeId',
     {
       config: {access: 'manage_settings'},
       schema: {
         operationId: 'updateTicketType',
-        summary: 'Replace a ticket type; tickets already sold keep their price',
+        summary: 'Change a ticket type; tickets already sold keep their price',
         tags: ['console'],
         params: TicketTypeParams,
-        body: TicketTypeInputSchema,
+        body: TicketTypeChangesSchema,
         response: EMPTY_RESPONSE,
       },
     },

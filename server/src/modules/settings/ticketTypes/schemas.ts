@@ -16,6 +16,12 @@ const ticketTypeFields = {
 export const TicketTypeInputSchema = Input(ticketTypeFields, 'TicketTypeInput');
 export type TicketTypeInput = Static<typeof TicketTypeInputSchema>;
 
+export const TicketTypeChangesSchema = Input(
+  Type.Partial(TicketTypeInputSchema).properties,
+  'TicketTypeChanges',
+);
+export type TicketTypeChanges = Static<typeof TicketTypeChangesSchema>;
+
 export const TicketTypeSettingsSchema = Type.Object(
   {
     id: Id,

@@ -16,7 +16,7 @@ import {
   updateTicketType,
   updateTicketTypeArchived,
 } from './queries.ts';
-import type {TicketTypeInput} from './schemas.ts';
+import type {TicketTypeChanges, TicketTypeInput} from './schemas.ts';
 
 interface TicketTypeKey {
   eventId: string;
@@ -89,21 +89,28 @@ export function editTicketType(
   pool: pg.Pool,
   actor: Actor,
   {eventId, ticketTypeId}: TicketTypeKey,
-  input: TicketTypeInput,
+  changes: TicketTypeChanges,
 ) {
   return changeSettings(
     pool,
     actor,
     'ticket_type_updated',
     async transaction => {
-      await assertNameAvailable(transaction, eventId, input.name, ticketTypeId);
+      if (changes.name) {
+        await assertNameAvailable(
+          transaction,
+          eventId,
+          changes.name,
+          ticketTypeId,
+        );
+      }
       const row = await updateTicketType(
         transaction,
         eventId,
         ticketTypeId,
-        input,
+        changes,
       );
-      return {eventId, ...requireFound(row, 'ticketTypeId'), ...input};
+      return {eventId, ...requireFound(row, 'ticketTypeId'), ...changes};
     },
   ).catch(rejectIfBelowSold);
 }
