@@ -5,6 +5,7 @@ import {
   type Database,
 } from '../db/query.ts';
 import type {Role} from '../modules/auth/permissions.ts';
+import {buildAdjustmentsQuery} from '../modules/refunds/orderAdjustments.ts';
 
 export interface ReceiptHeaderRow {
   number: string;
@@ -60,8 +61,7 @@ export function listAdjustments(db: Database, orderId: string) {
   return queryRows<AdjustmentRow>(
     db,
     `SELECT kind, amount_cents, refunded_payment_id IS NOT NULL AS is_to_card
-     FROM money_movements
-     WHERE order_id = $1 AND kind <> 'sale'
+     FROM (${buildAdjustmentsQuery('$1')}) AS movements
      ORDER BY occurred_at`,
     [orderId],
   );
