@@ -7,6 +7,7 @@ import {
 } from '../dev/fake-api/responses';
 import {createCheckIn, ticket} from '../dev/fake-api/saleFixtures';
 import {FakeDevice} from '../dev/fakeDevice';
+import {SHARED_VIEW_MS} from '../src/features/checkIn/frameFilter';
 import {VALID_RESULT_DURATION_MS} from '../src/hooks/useCheckIn';
 import {fakeApi, renderApp} from './renderApp';
 import {changeAppState} from './systemEvents';
@@ -81,6 +82,7 @@ describe('scanning', () => {
     const device = await openCheckIn();
     await scanCode(device, 'FIRST');
     await screen.findByText('Welcome in');
+    await act(() => jest.advanceTimersByTimeAsync(SHARED_VIEW_MS));
 
     await scanCode(device, 'SECOND');
 
@@ -90,6 +92,19 @@ describe('scanning', () => {
         {qrToken: 'SECOND'},
       ]),
     );
+  });
+
+  it('admits only one of two tickets that are in view together', async () => {
+    const device = await openCheckIn();
+    // A slow machine must not make the first code count as absent.
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    await scanCode(device, 'FIRST');
+    await screen.findByText('Welcome in');
+
+    await scanCode(device, 'SECOND');
+
+    expect(screen.getByText('Welcome in')).toBeVisible();
+    expect(listScans()).toHaveLength(1);
   });
 
   it('keeps a refusal on screen and ignores the camera until it is dismissed', async () => {

@@ -44,6 +44,7 @@ export function useCheckIn() {
   const [scan, setRenderedScan] = useState<Scan | null>(null);
   // Camera frames arrive faster than renders.
   const scanRef = useRef(scan);
+  const admittedCodeRef = useRef<string>(undefined);
 
   const setScan = useCallback((nextScan: Scan | null) => {
     scanRef.current = nextScan;
@@ -78,20 +79,24 @@ export function useCheckIn() {
   }
 
   function showScan(answeredScan: Scan) {
-    const {result} = answeredScan;
+    const {request, result} = answeredScan;
     haptics.trigger(
       result ? HAPTICS_BY_TONE[describeCheckIn(result).tone] : 'error',
     );
-    const dismissAtMs =
-      result?.result === 'valid'
-        ? Date.now() + VALID_RESULT_DURATION_MS
-        : undefined;
-    setScan({...answeredScan, dismissAtMs});
+    if (result?.result === 'valid') {
+      admittedCodeRef.current = request.qrToken;
+      const dismissAtMs = Date.now() + VALID_RESULT_DURATION_MS;
+      setScan({...answeredScan, dismissAtMs});
+    } else {
+      setScan(answeredScan);
+    }
   }
 
   return {
     scan,
     dismissScan,
+    /** The code of the latest valid scan. */
+    getAdmittedCode: () => admittedCodeRef.current,
     /** Returns false when offline or while another scan is open. */
     checkIn(target: ScanTarget): boolean {
       const newScan = createScan(target);

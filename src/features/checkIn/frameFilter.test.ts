@@ -2,6 +2,7 @@ import {
   CODE_ABSENCE_MS,
   createFrameFilter,
   findTrailingToken,
+  SHARED_VIEW_MS,
 } from './frameFilter';
 
 beforeEach(() => jest.useFakeTimers());
@@ -38,6 +39,19 @@ describe('createFrameFilter', () => {
     ['A', 'B', 'A', 'B'].forEach(code => handleFrame(code, submitCode));
 
     expect(submitCode.mock.calls).toEqual([['A'], ['B']]);
+  });
+
+  it('submits a code only after the admitted one has left the view', () => {
+    const handleFrame = createFrameFilter();
+    const submitCode = jest.fn(() => true);
+    handleFrame('A', () => true);
+    handleFrame('B', submitCode, 'A');
+    expect(submitCode).not.toHaveBeenCalled();
+
+    jest.advanceTimersByTime(SHARED_VIEW_MS);
+    handleFrame('B', submitCode, 'A');
+
+    expect(submitCode).toHaveBeenCalledWith('B');
   });
 
   it('offers a declined code again with its next frame', () => {

@@ -87,7 +87,9 @@ export function CheckInScreen() {
         <Viewfinder
           isInFront={isInFront}
           isChecking={scan !== null && !isResultShown}
-          onFrame={code => handleFrame(code, submitCameraCode)}
+          onFrame={code =>
+            handleFrame(code, submitCameraCode, controller.getAdmittedCode())
+          }
         />
         <CheckInCountCard />
       </>
