@@ -218,6 +218,18 @@ describe('paying', () => {
     );
   });
 
+  it('warns that the reader may still be waiting when an order is set aside', async () => {
+    const {device} = await payForCart();
+    await screen.findByText(READER_PROMPT);
+    await act(async () => device.setConnected(false));
+
+    await pressEnabledButton('Set aside');
+
+    expect(
+      await screen.findByText(/the next card on it pays this order/),
+    ).toBeOnTheScreen();
+  });
+
   it('offers to reload a card form that failed to load', async () => {
     serveOrder('pending', {
       ...pendingPayment,

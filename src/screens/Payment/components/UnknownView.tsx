@@ -28,6 +28,8 @@ function describeSetAside(state: PaymentState): string {
     mayBeCharged(state)
       ? `The card may still be charged, so don’t charge this customer again. ${order} will show the result in Lookup.`
       : 'No card was charged. Unpaid tickets go back on sale within 15 minutes.',
+    snapshot?.pendingPayment?.method === 'card_present' &&
+      'If the reader still asks for this payment, the next card on it pays this order.',
     isCartOrder && 'The cart is cleared for the next customer.',
   ];
   return sentences.filter(Boolean).join(' ');
