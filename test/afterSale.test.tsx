@@ -161,6 +161,15 @@ describe('refund', () => {
     expect(screen.queryByLabelText('Reason')).toBeNull();
   });
 
+  it('shows the result when the connection drops after the response', async () => {
+    fakeApi.setResponse('GET /refunds/*', 'disconnect');
+    await openRefundForm();
+
+    await pressButton(REFUND_BUTTON);
+
+    expect(await screen.findByText('Awaiting supervisor')).toBeVisible();
+  });
+
   it('keeps the form when the server refuses', async () => {
     fakeApi.setResponse(
       CREATE_REFUND,
@@ -193,6 +202,19 @@ describe('refund', () => {
 
     expect(await screen.findByText(/can be read two ways/)).toBeVisible();
     expect(fakeApi.listRequests(CREATE_REFUND)).toEqual([]);
+  });
+
+  it('warns that the last cents end the tickets while another refund awaits approval', async () => {
+    fakeApi.setResponse(
+      REFUND_QUOTE,
+      createResponse({...refundQuote, tickets: []}),
+    );
+    await openRefundForm();
+    fireEvent.press(screen.getByRole('radio', {name: 'Amount'}));
+
+    fireEvent.changeText(screen.getByLabelText('Amount to refund'), '120');
+
+    expect(await screen.findByText(/the tickets stop working/)).toBeVisible();
   });
 
   it('withdraws the quoted amount as soon as the amount is edited', async () => {

@@ -7,6 +7,7 @@ import {
 import {
   describeDestination,
   describeReducedRefund,
+  describeRefundSubject,
 } from '../src/features/refunds/refundLabels';
 import {listEarlierRefunds} from '../src/features/refunds/refundPhase';
 import {formatMoney} from '../src/utils/money';
@@ -61,4 +62,12 @@ it('names no destination for a refund of free tickets', () => {
   const refund = {...requestedRefund, amountCents: 0, parts: []};
 
   expect(describeDestination(refund)).toBe('No payment');
+});
+
+it('totals the tickets of a refund that has many types', () => {
+  const tickets = [...'ABCDEFGG'].map(ticketTypeName => ({ticketTypeName}));
+
+  expect(describeRefundSubject({...requestedRefund, tickets})).toBe(
+    '8 tickets of 7 types',
+  );
 });

@@ -188,6 +188,24 @@ test('refund and approval', async ({app, page, server, saveScreenshot}) => {
   await saveScreenshot('order-refunds');
 });
 
+test('large order', async ({app, server, saveScreenshot}) => {
+  const sale = await createSale(server, {
+    lines: [{name: 'Day Pass', quantity: 20}],
+  });
+  await sale.createRefund({amountCents: 96_000});
+  await openOrder(app, sale);
+  await saveScreenshot('order-large');
+  await app.getButton(/^Refund$/).click();
+  await app.getField('Reason').fill('One student is ill');
+  await chooseOption(app, 'Tickets');
+  await app.page.getByRole('checkbox').first().click();
+  await expect(app.getButton('Refund $')).toBeEnabled();
+  await saveScreenshot('refund-large');
+  await app.getButton('Refund $').click();
+  await expect(app.getText('Refund this order again?')).toBeVisible();
+  await saveScreenshot('refund-repeat');
+});
+
 test('refund outcomes', async ({app, server, saveScreenshot}) => {
   const sale = await createSale(server, defineFamilySale());
   await sale.setNextRefundOutcome('fail');

@@ -1,5 +1,8 @@
 import type {Order, OrderRefunds, Ticket} from '../../api/generatedApi';
 import {formatEventTimestamp} from '../../utils/eventTime';
+import {formatCount} from '../../utils/text';
+
+const MAX_LISTED_TYPE_COUNT = 6;
 
 const HOLD_LABELS = {
   refund: 'Refund in progress',
@@ -30,13 +33,18 @@ export function describeTicketUse({holderName, checkedInAt}: Ticket): string {
   return holderName ? `${holderName} · ${use}` : use;
 }
 
-/** "2 × Weekend Pass", once per ticket type. */
+/** "2 × Weekend Pass", once per ticket type; or one total, when there are many types. */
 export function listTicketQuantities(
   tickets: readonly {ticketTypeName: string}[],
 ): string[] {
   const quantities = new Map<string, number>();
   for (const {ticketTypeName} of tickets) {
     quantities.set(ticketTypeName, (quantities.get(ticketTypeName) ?? 0) + 1);
+  }
+  if (quantities.size > MAX_LISTED_TYPE_COUNT) {
+    return [
+      `${formatCount(tickets.length, 'ticket')} of ${quantities.size} types`,
+    ];
   }
   return [...quantities].map(([name, quantity]) => `${quantity} × ${name}`);
 }

@@ -1,6 +1,7 @@
 import {
   generatedApi,
   type ListRefundsApiResponse,
+  type Refund,
 } from '../../api/generatedApi';
 import {cursorPagination} from '../../api/pagination';
 
@@ -45,6 +46,13 @@ export const refundsApi = generatedApi
       }),
     }),
   });
+
+/** Caches `refund` as the result of `getRefund`. */
+export function cacheRefund(refund: Refund) {
+  return refundsApi.util.upsertQueryEntries([
+    {endpointName: 'getRefund', arg: {refundId: refund.id}, value: refund},
+  ]);
+}
 
 export const {
   useApproveRefundMutation,

@@ -17,15 +17,18 @@ import {
 } from '../../features/refunds/refundForm';
 import {listEarlierRefunds} from '../../features/refunds/refundPhase';
 import {
+  cacheRefund,
   useCreateRefundMutation,
   useGetRefundQuoteQuery,
 } from '../../features/refunds/refundsApi';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useWorkspace} from '../../hooks/useWorkspace';
+import {useAppDispatch} from '../../redux/hooks';
 
 export function useRefundForm(order: Order, orderRefunds: OrderRefunds) {
   const orderId = order.id;
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const {currency} = useWorkspace().event;
   const limit = {refundableCents: orderRefunds.refundableCents, currency};
   const [createRefund, creation] = useCreateRefundMutation();
@@ -69,6 +72,7 @@ export function useRefundForm(order: Order, orderRefunds: OrderRefunds) {
     setRepeatRefund(undefined);
     const {data} = await createRefund(refundArguments);
     if (data) {
+      dispatch(cacheRefund(data));
       navigation.dispatch(
         StackActions.replace('RefundStatus', {refundId: data.id}),
       );

@@ -94,7 +94,7 @@ export function RefundScope({order, orderRefunds, controller}: Props) {
           />
           {!selectionError && (
             <Text variant="caption">
-              {quote?.tickets.length
+              {quote?.amountCents === orderRefunds.refundableCents
                 ? 'This is all that is left, so the tickets stop working.'
                 : `Up to ${refundableAmount}. The tickets stay valid.`}
             </Text>
