@@ -94,7 +94,7 @@ export function Button({
   );
 }
 
-const useStyles = createStyles(({colors, tones}) => ({
+const useStyles = createStyles(({colors, tones, scheme}) => ({
   button: {
     minHeight: sizes.button,
     flexDirection: 'row',
@@ -108,7 +108,8 @@ const useStyles = createStyles(({colors, tones}) => ({
   compact: {minHeight: sizes.touchTarget, borderRadius: radii.input},
   primary: {backgroundColor: colors.accentFill},
   secondary: {
-    backgroundColor: colors.surfaceRaised,
+    // The light `surfaceRaised` is indistinguishable from the screen's background.
+    backgroundColor: scheme === 'light' ? colors.surface : colors.surfaceRaised,
     borderWidth: 1,
     borderColor: colors.border,
   },

@@ -3,7 +3,13 @@ import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useEntranceAnimation} from '../../../hooks/useEntranceAnimation';
-import {createStyles, radii, spacing, useTheme} from '../../../styles';
+import {
+  createStyles,
+  radii,
+  spacing,
+  useTheme,
+  withAlpha,
+} from '../../../styles';
 
 interface Props {
   title: string;
@@ -32,7 +38,7 @@ export function ReceiptHeader({title, subtitle}: Props) {
   );
 }
 
-const useStyles = createStyles(({tones}) => ({
+const useStyles = createStyles(({colors}) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -46,7 +52,7 @@ const useStyles = createStyles(({tones}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    backgroundColor: tones.success.fill,
+    backgroundColor: withAlpha(colors.success, 0.14),
   },
   titles: {flex: 1},
 }));
