@@ -1,4 +1,6 @@
+import {EventEmitter, once} from 'node:events';
 import {run, type Runner} from 'graphile-worker';
+import pTimeout from 'p-timeout';
 import type {Context} from '../context.ts';
 import {createTaskList} from './tasks.ts';
 import {createWorkerLogger} from './workerLogger.ts';
@@ -16,8 +18,17 @@ const LOCAL_QUEUE = {
   refetchDelay: {durationMs: 100},
 };
 
-export function startWorker(context: Context): Promise<Runner> {
-  return run({
+const FIRST_FETCH_TIMEOUT_MS = 10_000;
+
+/**
+ * Resolves once the worker has queried for jobs. graphile-worker caches a failure
+ * of its first query and then never runs a job, so such a worker is replaced.
+ */
+export async function startWorker(context: Context): Promise<Runner> {
+  const events = new EventEmitter();
+  const firstFetch = once(events, 'localQueue:getJobs:complete');
+  const runner = await run({
+    events,
     pgPool: context.pool,
     taskList: createTaskList(context),
     crontab: '* * * * * run_maintenance ?max=1',
@@ -26,4 +37,13 @@ export function startWorker(context: Context): Promise<Runner> {
     noHandleSignals: true,
     preset: {worker: {localQueue: LOCAL_QUEUE}},
   });
+  const hasFetched = await pTimeout(firstFetch, {
+    milliseconds: FIRST_FETCH_TIMEOUT_MS,
+    message: false,
+  });
+  if (hasFetched) {
+    return runner;
+  }
+  await runner.stop();
+  return startWorker(context);
 }

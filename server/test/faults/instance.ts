@@ -6,6 +6,8 @@ const ENTRY_POINT = new URL('instanceMain.ts', import.meta.url);
 /** Marks the instances' connections in pg_stat_activity. */
 const APPLICATION_NAME = 'foyer_instance';
 
+const MAX_START_ATTEMPT_COUNT = 3;
+
 /** A supervised server process. `url` is undefined while it is down. */
 export class Instance {
   url: string | undefined;
@@ -35,8 +37,22 @@ export class Instance {
     };
   }
 
+  /** Repeats a startup that fails, as it may while connections are being terminated. */
   async start() {
-    this.#isExitExpected = false;
+    for (let count = 0; count < MAX_START_ATTEMPT_COUNT; count++) {
+      await this.#spawnProcess();
+      if (this.url) {
+        this.#isExitExpected = false;
+        return;
+      }
+    }
+    throw new Error(
+      `The instance exited in ${MAX_START_ATTEMPT_COUNT} startups.`,
+    );
+  }
+
+  async #spawnProcess() {
+    this.#isExitExpected = true;
     this.#child = fork(ENTRY_POINT, {
       execArgv: ['--import', 'tsx'],
       stdio: ['ignore', this.#output, this.#output, 'ipc'],

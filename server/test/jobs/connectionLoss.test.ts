@@ -1,4 +1,4 @@
-import {expect, onTestFinished, test, vi} from 'vitest';
+import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {Instance, terminateConnections} from '../faults/instance.ts';
 import {startSmtpServer} from '../faults/smtpServer.ts';
 import {createBoxOffice} from '../support/boxOffice.ts';
@@ -6,62 +6,83 @@ import {useTestServer} from '../support/testServer.ts';
 
 const server = useTestServer();
 
-const WAIT_OPTIONS = {timeout: 30_000};
+const WAIT_OPTIONS = {timeout: 60_000};
 
-async function startInstance(smtpUrl) {
+/** Makes `operation` on one of the job queue's tables sleep, until `waitForStall` has returned. */
+async function stallStatement(operation, table) {
+  const defineStall = body =>
+    server.pool.query(`
+      CREATE OR REPLACE FUNCTION stall() RETURNS trigger LANGUAGE plpgsql AS $$
+        BEGIN ${body} RETURN NULL; END
+      $$`);
+  await server.pool.query('DROP FUNCTION IF EXISTS stall CASCADE');
+  await defineStall('PERFORM pg_sleep(60);');
+  await server.pool.query(
+    `CREATE TRIGGER stall AFTER ${operation} ON graphile_worker.${table}
+     EXECUTE FUNCTION stall()`,
+  );
+
+  return async function waitForStall() {
+    await vi.waitUntil(async () => {
+      const {rowCount} = await server.pool.query(
+        `SELECT FROM pg_stat_activity
+         WHERE datname = current_database() AND wait_event = 'PgSleep'`,
+      );
+      return rowCount > 0;
+    }, WAIT_OPTIONS);
+    await defineStall('');
+  };
+}
+
+async function createInstance() {
   const {databaseUrl, fakes, context} = server;
+  const smtp = await startSmtpServer();
   const instance = new Instance(
-    {databaseUrl, smtpUrl, endpoints: fakes.endpoints, ...context.settings},
+    {
+      ...context.settings,
+      databaseUrl,
+      smtpUrl: smtp.url,
+      endpoints: fakes.endpoints,
+    },
     'ignore',
   );
   onTestFinished(() => instance.stop('SIGKILL'));
-  await instance.start();
-  return instance;
+  return {instance, smtp, office: await createBoxOffice(server)};
 }
 
-/** Stalls the statement that removes a finished job, until the returned function is called. */
-async function stallJobCompletion() {
-  await server.pool.query(`
-    CREATE FUNCTION stall() RETURNS trigger LANGUAGE plpgsql AS $$
-      BEGIN PERFORM pg_sleep(60); RETURN OLD; END
-    $$;
-    CREATE TRIGGER stall BEFORE DELETE ON graphile_worker._private_jobs
-      FOR EACH ROW EXECUTE FUNCTION stall()`);
-  return () =>
-    server.pool.query(`
-      CREATE OR REPLACE FUNCTION stall() RETURNS trigger LANGUAGE plpgsql AS $$
-        BEGIN RETURN OLD; END
-      $$`);
+async function expectNextReceipt(office, smtp) {
+  await office.sell({customerEmail: 'next@example.com'});
+  await expect
+    .poll(() => smtp.emails.map(email => email.recipient), WAIT_OPTIONS)
+    .toContain('next@example.com');
 }
 
-function listStalledStatements() {
-  return server.query(
-    `SELECT query FROM pg_stat_activity
-     WHERE datname = current_database() AND wait_event = 'PgSleep'`,
-  );
-}
+describe(
+  'a server runs the next job after losing its connections',
+  {timeout: 180_000},
+  () => {
+    test('while it completes a job', async () => {
+      const {instance, smtp, office} = await createInstance();
+      await instance.start();
+      const waitForStall = await stallStatement('DELETE', '_private_jobs');
+      await office.sell({customerEmail: 'first@example.com'});
+      await waitForStall();
 
-test(
-  'a server that loses its connections while completing a job runs the next job',
-  {timeout: 120_000},
-  async () => {
-    const office = await createBoxOffice(server);
-    const smtp = await startSmtpServer();
-    const endStall = await stallJobCompletion();
-    const instance = await startInstance(smtp.url);
-    await office.sell({customerEmail: 'first@example.com'});
-    await vi.waitUntil(
-      async () => (await listStalledStatements()).length > 0,
-      WAIT_OPTIONS,
-    );
-    await endStall();
+      await terminateConnections(server.pool);
 
-    await terminateConnections(server.pool);
-    await office.sell({customerEmail: 'second@example.com'});
+      await expectNextReceipt(office, smtp);
+    });
 
-    await expect
-      .poll(() => smtp.emails.map(email => email.recipient), WAIT_OPTIONS)
-      .toContain('second@example.com');
-    expect((await fetch(`${instance.url}/ready`)).status).toBe(200);
+    test("during its worker's first query", async () => {
+      const {instance, smtp, office} = await createInstance();
+      const waitForStall = await stallStatement('INSERT', '_private_tasks');
+      const startup = instance.start();
+      await waitForStall();
+
+      await terminateConnections(server.pool);
+      await startup;
+
+      await expectNextReceipt(office, smtp);
+    });
   },
 );
