@@ -3,6 +3,7 @@ import {loadConfig} from './config.ts';
 import {serveConsole} from './console/serveConsole.ts';
 import {assertDatabaseMigrated} from './db/startupChecks.ts';
 import {createProcessor} from './processors/createProcessor.ts';
+import {loadSquareSdk} from './processors/square/squareApi.ts';
 import {readEnvironment} from './readEnvironment.ts';
 import {createContext, startServer} from './server.ts';
 import {registerShutdown} from './shutdown.ts';
@@ -15,6 +16,7 @@ async function runServer(): Promise<void> {
   const config = loadConfig(readEnvironment());
   const context = createContext(config, createProcessor);
   await assertDatabaseMigrated(context.pool);
+  await loadSquareSdk();
   const server = await startServer(config, context, app =>
     serveConsole(app, CONSOLE_DIRECTORY),
   );

@@ -31,8 +31,11 @@ const CONFLICT_CODES = [
 
 let sdkPromise: Promise<SquareSdk> | undefined;
 
-/** The SDK is slow to load and large in memory, so it loads on first use. */
-function loadSdk(): Promise<SquareSdk> {
+/**
+ * Loading blocks the event loop for a second or two. Production calls this before
+ * it listens; tests and commands pay only if they use Square.
+ */
+export function loadSquareSdk(): Promise<SquareSdk> {
   sdkPromise ??= import('square');
   return sdkPromise;
 }
@@ -52,7 +55,7 @@ export class SquareApi {
     request: SquareRequest<Result>,
     {hasEffect}: {hasEffect: boolean},
   ): Promise<Result | Rejection> {
-    const sdk = await loadSdk();
+    const sdk = await loadSquareSdk();
     this.#client ??= this.#createClient(sdk);
     try {
       return await request(this.#client);
