@@ -8,6 +8,7 @@ import {EmptyState} from './EmptyState';
 import {ErrorNotice} from './ErrorNotice';
 import {NavigationCard} from './NavigationCard';
 import {QueryState} from './QueryState';
+import {createRefetchAction} from './refetchAction';
 import {ScrollContent} from './ScrollContent';
 
 const STATUS_LABELS: Record<Reader['status'], string> = {
@@ -40,11 +41,7 @@ export function ReaderList({onSelected}: {onSelected(readerId: string): void}) {
             icon="credit-card-wireless-off-outline"
             title="No reader is paired"
             message="An admin can pair one in the console. Until then, enter cards by hand."
-            action={{
-              label: 'Check again',
-              onPress: query.refetch,
-              isLoading: query.isFetching,
-            }}
+            action={createRefetchAction(query)}
           />
         ) : (
           <ScrollContent>

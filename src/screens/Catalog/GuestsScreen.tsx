@@ -4,6 +4,7 @@ import type {Guest} from '../../api/generatedApi';
 import {EmptyState} from '../../components/EmptyState';
 import {List} from '../../components/List';
 import {QueryState} from '../../components/QueryState';
+import {createRefetchAction} from '../../components/refetchAction';
 import {SearchField} from '../../components/SearchField';
 import {useListGuestsQuery} from '../../features/catalog/catalogApi';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
@@ -47,11 +48,7 @@ export function GuestsScreen() {
           icon="account-star-outline"
           title="No guests yet"
           message="This event has no guest roster. Every ticket is on the Sell tab."
-          action={{
-            label: 'Check again',
-            onPress: query.refetch,
-            isLoading: query.isFetching,
-          }}
+          action={createRefetchAction(query)}
         />
       );
     }

@@ -3,6 +3,7 @@ import type {Session} from '../../api/generatedApi';
 import {EmptyState} from '../../components/EmptyState';
 import {IconTile} from '../../components/IconTile';
 import {QueryState} from '../../components/QueryState';
+import {createRefetchAction} from '../../components/refetchAction';
 import {useListSessionsQuery} from '../../features/catalog/catalogApi';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {formatEventDateTime} from '../../utils/eventTime';
@@ -24,11 +25,7 @@ export function ScheduleScreen() {
               icon="calendar-clock-outline"
               title="No sessions yet"
               message="This event has no schedule. Every ticket is on the Sell tab."
-              action={{
-                label: 'Check again',
-                onPress: query.refetch,
-                isLoading: query.isFetching,
-              }}
+              action={createRefetchAction(query)}
             />
           ) : (
             <ScheduleList

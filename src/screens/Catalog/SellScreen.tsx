@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {ChipRow} from '../../components/ChipRow';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryState} from '../../components/QueryState';
+import {createRefetchAction} from '../../components/refetchAction';
 import {SearchField} from '../../components/SearchField';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useTicketTypes} from '../../hooks/useTicketTypes';
@@ -54,11 +55,7 @@ export function SellScreen() {
           icon="ticket-outline"
           title="No tickets on sale"
           message="Ticket types appear here once an admin adds them in the console."
-          action={{
-            label: 'Check again',
-            onPress: query.refetch,
-            isLoading: query.isFetching,
-          }}
+          action={createRefetchAction(query)}
         />
       );
     }

@@ -5,6 +5,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {List} from '../../components/List';
 import {NavigationCard} from '../../components/NavigationCard';
 import {QueryState} from '../../components/QueryState';
+import {createRefetchAction} from '../../components/refetchAction';
 import {Screen} from '../../components/Screen';
 import {selectTicketCount} from '../../features/cart/cartSlice';
 import {
@@ -97,11 +98,7 @@ export function EventPickerScreen({
               icon="calendar-blank-outline"
               title="No active events"
               message="Events appear here once an admin adds them in the console."
-              action={{
-                label: 'Check again',
-                onPress: query.refetch,
-                isLoading: query.isFetching,
-              }}
+              action={createRefetchAction(query)}
             />
           ) : (
             <List

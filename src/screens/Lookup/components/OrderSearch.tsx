@@ -5,6 +5,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {List} from '../../../components/List';
 import {NextPageFooter} from '../../../components/NextPageFooter';
 import {QueryState} from '../../../components/QueryState';
+import {createRefetchAction} from '../../../components/refetchAction';
 import {SearchField} from '../../../components/SearchField';
 import {Text} from '../../../components/Text';
 import {useSearchOrderPagesInfiniteQuery} from '../../../features/orders/ordersApi';
@@ -71,11 +72,7 @@ export function OrderSearch({text, onChangeText}: Props) {
         icon="receipt-text-outline"
         title="No orders yet"
         message="Orders appear here as soon as tickets are sold."
-        action={{
-          label: 'Check again',
-          onPress: query.refetch,
-          isLoading: query.isFetching,
-        }}
+        action={createRefetchAction(query)}
       />
     );
   }
