@@ -13,6 +13,7 @@ import {addCartListeners} from '../features/cart/cartListeners';
 import {cartSlice} from '../features/cart/cartSlice';
 import {addPaymentListeners} from '../features/checkout/paymentListeners';
 import {paymentSlice} from '../features/checkout/paymentSlice';
+import {addQuoteListeners} from '../features/checkout/quoteListeners';
 import {addConnectionListeners} from '../features/connection/connectionListeners';
 import {connectionSlice} from '../features/connection/connectionSlice';
 import {selectionSlice} from '../features/selection/selectionSlice';
@@ -61,6 +62,7 @@ export function createStore(services: Services) {
   addCartListeners(listeners.startListening);
   addConnectionListeners(listeners.startListening);
   addPaymentListeners(listeners.startListening);
+  addQuoteListeners(listeners.startListening);
   addSessionListeners(listeners.startListening);
 
   return configureStore({

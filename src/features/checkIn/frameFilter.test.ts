@@ -1,7 +1,6 @@
 import {
   CODE_ABSENCE_MS,
   createFrameFilter,
-  findTrailingToken,
   SHARED_VIEW_MS,
 } from './frameFilter';
 
@@ -62,16 +61,5 @@ describe('createFrameFilter', () => {
     handleFrame('A', submitCode);
 
     expect(submitCode).toHaveBeenCalledWith('A');
-  });
-});
-
-describe('findTrailingToken', () => {
-  it('finds a token typed after earlier search text', () => {
-    const token = '0123456789ABCDEF0123456789ABCDEF';
-    expect(findTrailingToken(`ada${token} `)).toBe(token);
-  });
-
-  it('ignores an order number', () => {
-    expect(findTrailingToken('7K4M-2QX9')).toBeUndefined();
   });
 });

@@ -1,12 +1,11 @@
 import {isAnyOf, type ListenerEffectAPI} from '@reduxjs/toolkit';
-import {getProblem} from '../../api/apiError';
 import type {
   AppDispatch,
   AppStartListening,
   RootState,
 } from '../../redux/store';
 import type {Services} from '../../services';
-import {selectCart, selectCartCorrections} from '../cart/cartSlice';
+import {selectCart} from '../cart/cartSlice';
 import {selectIsAppActive} from '../connection/selectIsAppActive';
 import {selectSelection} from '../selection/selectionSlice';
 import {
@@ -64,7 +63,7 @@ async function createOrder(listener: Listener, eventId: string) {
   dispatch(snapshotLoaded({snapshot: createSaleSnapshot(order)}));
 }
 
-async function followPayment(
+async function updatePayment(
   {dispatch, getState, pause}: Listener,
   eventId: string,
   target: PaymentTarget,
@@ -115,7 +114,7 @@ async function runPayment(listener: Listener, eventId: string) {
     const previous = selectPayment(getState());
     try {
       await (previous.target
-        ? followPayment(listener, eventId, previous.target)
+        ? updatePayment(listener, eventId, previous.target)
         : createOrder(listener, eventId));
     } catch (error) {
       if (signal.aborted) {
@@ -176,24 +175,6 @@ export function addPaymentListeners(startListening: AppStartListening) {
       if (isCartOrder && outcome) {
         await dispatch(endCheckout(outcome));
       }
-    },
-  });
-
-  // The catalog and the quote each reveal changes that make the other stale.
-  startListening({
-    matcher: checkoutApi.endpoints.getQuote.matchRejected,
-    effect: ({payload: error}, {dispatch}) => {
-      if (getProblem(error)?.code === 'ticket_type_unavailable') {
-        dispatch(invalidateTags(['TicketType']));
-      }
-    },
-  });
-  startListening({
-    predicate: (_action, state, previousState) =>
-      selectCartCorrections(state).length >
-      selectCartCorrections(previousState).length,
-    effect: (_action, {dispatch}) => {
-      dispatch(invalidateTags(['Quote']));
     },
   });
 }

@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useLazySearchTicketsQuery} from '../../features/checkIn/checkInApi';
-import {findTrailingToken} from '../../features/checkIn/frameFilter';
+import {findTrailingToken} from '../../features/checkIn/trailingToken';
 import type {CheckInController} from '../../hooks/useCheckIn';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {useWorkspace} from '../../hooks/useWorkspace';
