@@ -9,8 +9,7 @@ import type {CartState} from '../src/features/cart/cartState';
 import {serializeState, STORAGE_KEY} from '../src/redux/savedState';
 import type {Services} from '../src/services';
 
-export const PHONE_WINDOW = {width: 390, height: 844, scale: 3, fontScale: 1};
-export const TABLET_WINDOW = {width: 1180, height: 820, scale: 2, fontScale: 1};
+const PHONE_WINDOW = {width: 390, height: 844, scale: 3, fontScale: 1};
 
 /** Started anew for each test in a file that imports this module. */
 export let fakeApi: FakeApi;

@@ -4,7 +4,7 @@ import {observeSales, openCart, payBy} from '../support/sale.ts';
 const SEARCH_FIELD = 'Name, e-mail or order number';
 
 /** Sells one ticket and opens Check-in as a Ticket Taker. */
-async function openDoor(app, server) {
+async function openCheckInWithSale(app, server) {
   const scenario = await server.createScenario({
     roles: ['box_office', 'ticket_taker'],
   });
@@ -54,7 +54,7 @@ test('shows amber with the event’s time for a repeat scan', async ({
   app,
   server,
 }) => {
-  const {boxOffice, event, ticket} = await openDoor(app, server);
+  const {boxOffice, event, ticket} = await openCheckInWithSale(app, server);
   const {checkedInAt} = await boxOffice.post(`/events/${event.id}/check-ins`, {
     scanId: 'first-scan',
     ticketId: ticket.id,
@@ -76,7 +76,7 @@ test('admits a valid ticket after refusing a code that is no ticket', async ({
   app,
   server,
 }) => {
-  const {ticket} = await openDoor(app, server);
+  const {ticket} = await openCheckInWithSale(app, server);
 
   await app.scanCode('hello');
   await expect(getHeading(app, 'Invalid ticket')).toBeVisible();
@@ -91,7 +91,7 @@ test('scans the newest ticket from the preview’s Device menu', async ({
   server,
   page,
 }) => {
-  const {event, order} = await openDoor(app, server);
+  const {event, order} = await openCheckInWithSale(app, server);
   await page.waitForFunction(
     id => localStorage.getItem('foyer.rootState')?.includes(id),
     event.id,
@@ -106,7 +106,7 @@ test('scans the newest ticket from the preview’s Device menu', async ({
 });
 
 test('checks in a ticket found by its holder’s name', async ({app, server}) => {
-  const {boxOffice, order} = await openDoor(app, server);
+  const {boxOffice, order} = await openCheckInWithSale(app, server);
 
   await app.getField(SEARCH_FIELD).fill('brandt zoe');
   await app.getButton('Check in Zoë Brandt').click();
@@ -122,7 +122,7 @@ test('takes a code that a hardware scanner types', async ({
   server,
   page,
 }) => {
-  const {ticket} = await openDoor(app, server);
+  const {ticket} = await openCheckInWithSale(app, server);
   await expect(page.getByTestId('hardware-scanner')).toBeFocused();
 
   await page.keyboard.type(`${ticket.qrToken}\n`);
@@ -135,7 +135,7 @@ test('takes a hardware scanner’s code while the search field has the focus', a
   server,
   page,
 }) => {
-  const {ticket} = await openDoor(app, server);
+  const {ticket} = await openCheckInWithSale(app, server);
   await app.getField(SEARCH_FIELD).click();
 
   await page.keyboard.type(`${ticket.qrToken}\n`);
@@ -148,7 +148,7 @@ test('admits a ticket on retry when the first answer was lost', async ({
   server,
   page,
 }) => {
-  const {ticket} = await openDoor(app, server);
+  const {ticket} = await openCheckInWithSale(app, server);
   await page.route(
     '**/api/events/*/check-ins',
     async route => {

@@ -2,7 +2,7 @@ import type {Problem, ProblemCode} from './generatedApi';
 
 /** No usable response arrived, so the outcome of a write is unknown. */
 export interface ConnectionError {
-  code: 'connection_failed';
+  code: 'no_response';
 }
 
 /** The `error` of every query and mutation. */
@@ -20,7 +20,7 @@ export function getProblem(error: unknown): Problem | undefined {
 }
 
 export function isConnectionError(error: unknown): error is ConnectionError {
-  return (error as ApiError | undefined)?.code === 'connection_failed';
+  return (error as ApiError | undefined)?.code === 'no_response';
 }
 
 /** These say nothing about whether an earlier request with the same key took effect. */

@@ -3,8 +3,8 @@ import axios from 'axios';
 import type {Services} from '../services';
 import {getProblem, type ApiError} from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
-const MAX_RETRY_COUNT = 2;
+const REQUEST_TIMEOUT_MS = 15_000;
+const MAX_READ_RETRY_COUNT = 2;
 
 interface Request {
   url: string;
@@ -26,7 +26,7 @@ const sendRequest: BaseQueryFn<Request, unknown, ApiError> = async (
 ) => {
   const {session, connection} = getState() as RequestState;
   if (!connection.isNetworkConnected) {
-    return {error: {code: 'connection_failed'}};
+    return {error: {code: 'no_response'}};
   }
 
   try {
@@ -51,7 +51,7 @@ const sendRequest: BaseQueryFn<Request, unknown, ApiError> = async (
     }
     // A response without problem details comes from a proxy, not from the server.
     return {
-      error: getProblem(error.response?.data) ?? {code: 'connection_failed'},
+      error: getProblem(error.response?.data) ?? {code: 'no_response'},
     };
   }
 };
@@ -61,5 +61,5 @@ export const baseQuery = retry(sendRequest, {
   retryCondition: (error, _request, {attempt, baseQueryApi}) =>
     baseQueryApi.type === 'query' &&
     getProblem(error)?.code === 'service_unavailable' &&
-    attempt <= MAX_RETRY_COUNT,
+    attempt <= MAX_READ_RETRY_COUNT,
 });

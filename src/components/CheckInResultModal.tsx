@@ -57,7 +57,7 @@ function ResultView({
   const {background, foreground} = scanResultColors[tone];
   const isDarkText = tone === 'warning';
   const textColor = isDarkText ? 'onAttention' : 'white';
-  const shade: StyleProp<ViewStyle> = {
+  const tintStyle: StyleProp<ViewStyle> = {
     backgroundColor: withAlpha(colors.black, isDarkText ? 0.1 : 0.2),
   };
   const canViewOrder = result !== 'valid' && result !== 'wrong_event';
@@ -96,7 +96,7 @@ function ResultView({
           {subtitle}
         </Text>
         {ticket && (
-          <View style={[styles.ticket, shade]}>
+          <View style={[styles.ticket, tintStyle]}>
             <Text variant="heading" color={textColor} isCentered>
               {ticket.holderName ?? ticket.ticketTypeName}
             </Text>
@@ -117,7 +117,7 @@ function ResultView({
               dismissScan();
               onViewOrder(ticket.orderId);
             }}
-            style={[styles.button, shade]}
+            style={[styles.button, tintStyle]}
           />
         )}
         <Button

@@ -86,7 +86,7 @@ export function ConfirmDialog({
       headerStyle={styles.header}>
       <ScrollContent
         ref={scrollRef}
-        // The field and its error come last, below the fold when the text is large.
+        // The field and its error come last, outside the viewport when the text is large.
         onContentSizeChange={() =>
           hasTextField && scrollRef.current?.scrollToEnd({animated: false})
         }

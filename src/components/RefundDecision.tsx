@@ -4,7 +4,7 @@ import {getProblem} from '../api/apiError';
 import {getErrorMessage} from '../api/errorMessages';
 import type {Refund} from '../api/generatedApi';
 import {denialNoteSchema} from '../features/refunds/refundForm';
-import {getStatusAmount} from '../features/refunds/refundPhase';
+import {getStatusAmountCents} from '../features/refunds/refundPhase';
 import {useFormatMoney} from '../hooks/useFormatMoney';
 import {useIsOffline} from '../hooks/useIsOffline';
 import {useRefundDecision, type Decision} from '../hooks/useRefundDecision';
@@ -29,7 +29,7 @@ export function RefundDecision({refund, isCompact}: Props) {
   const {sendDecision, pendingType, error} = useRefundDecision(refund.id);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const hasFailed = refund.status === 'failed';
-  const amount = formatMoney(getStatusAmount(refund));
+  const amount = formatMoney(getStatusAmountCents(refund));
   const denialLabel = hasFailed ? 'Dismiss' : 'Deny';
 
   function getButtonProps(label: string, type: Decision['type']) {

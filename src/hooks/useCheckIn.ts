@@ -28,7 +28,7 @@ export interface Scan {
 
 type ScanTarget = {qrToken: string} | {ticketId: string};
 
-/** A valid result gives way to another ticket; every other scan must be dismissed first. */
+/** Another ticket's scan replaces a valid result; every other scan must be dismissed first. */
 function canReplaceScan({request, result}: Scan, next: CheckInRequest) {
   const isSameTicket =
     request.qrToken === next.qrToken && request.ticketId === next.ticketId;

@@ -1,7 +1,7 @@
 import type {TextStyle} from 'react-native';
 
 /** PostScript names. Each weight is its own family, so styles omit fontWeight. */
-export const fontFamilies = {
+const fontFamilies = {
   medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',
   bold: 'Inter-Bold',

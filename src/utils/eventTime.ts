@@ -1,4 +1,3 @@
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 
@@ -22,20 +21,13 @@ export function formatEventTime(timestamp: string, pattern = 'h:mm a'): string {
   return format(parseISO(`2001-01-10T${timestamp.slice(11, 19)}`), pattern);
 }
 
-function getDaysAgo(timestamp: string, nowMs: number): number {
+export function isEventToday(timestamp: string, nowMs = Date.now()): boolean {
   const offsetMs =
     Date.parse(`${timestamp.slice(0, 19)}Z`) - Date.parse(timestamp);
   // Rounding discards the fractional seconds that the slice above omits.
   const offsetMinutes = Math.round(offsetMs / 60_000);
   const eventNow = new Date(nowMs + offsetMinutes * 60_000).toISOString();
-  return differenceInCalendarDays(
-    parseISO(getEventDate(eventNow)),
-    parseISO(getEventDate(timestamp)),
-  );
-}
-
-export function isEventToday(timestamp: string, nowMs = Date.now()): boolean {
-  return getDaysAgo(timestamp, nowMs) === 0;
+  return getEventDate(eventNow) === getEventDate(timestamp);
 }
 
 /** "Today 9:38 AM", or "Jul 10, 11:30 PM" for another day. */

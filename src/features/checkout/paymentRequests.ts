@@ -215,7 +215,7 @@ async function runCommand(
       throw error;
     }
   }
-  // The order's state outranks a refusal: `order_already_paid` leads to the receipt.
+  // The order's state takes precedence over a refusal: `order_already_paid` leads to the receipt.
   return {
     snapshot: await updateSnapshot(context, snapshot, payment),
     answer: {idempotencyKey: command.idempotencyKey, refusal},

@@ -15,7 +15,7 @@ import {
 } from './paymentSlice';
 import {getPaymentStep, mayBeCharged} from './paymentStep';
 
-const connectionFailure = requestFailed({code: 'connection_failed'});
+const connectionFailure = requestFailed({code: 'no_response'});
 
 function loadPayment(payment, answer?) {
   const snapshot = {

@@ -10,7 +10,7 @@ const HOLD_LABELS = {
 };
 
 /** False once the ticket has been refunded or exchanged. */
-export function isLiveTicket({status}: Ticket): boolean {
+export function isActiveTicket({status}: Ticket): boolean {
   return status === 'valid' || status === 'checked_in';
 }
 
@@ -55,7 +55,8 @@ export function listAvailableTickets(
   orderRefunds: OrderRefunds,
 ): Ticket[] {
   return tickets.filter(
-    ticket => isLiveTicket(ticket) && !describeTicketHold(ticket, orderRefunds),
+    ticket =>
+      isActiveTicket(ticket) && !describeTicketHold(ticket, orderRefunds),
   );
 }
 

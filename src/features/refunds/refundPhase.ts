@@ -32,7 +32,7 @@ export function getRefundBadge(refund: Refund): {label: string; tone: Tone} {
 }
 
 /** The amount that the status is about: for a failed refund, only the failed parts. */
-export function getStatusAmount(refund: Refund): number {
+export function getStatusAmountCents(refund: Refund): number {
   return refund.status === 'failed' ? refund.failedCents : refund.amountCents;
 }
 

@@ -9,7 +9,7 @@ import {EmptyCart} from './components/EmptyCart';
 import {PayBar} from './components/PayBar';
 import {useCartForm} from './useCartForm';
 
-/** Mounted per sale, so the payment method and field errors start afresh. */
+/** Mounted per sale, so the payment method and field errors are reset. */
 function PanelForm() {
   const form = useCartForm();
   return (

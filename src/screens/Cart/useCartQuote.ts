@@ -14,8 +14,8 @@ export function useCartQuote() {
   const {id: eventId, acceptPromos} = useWorkspace().event;
   const cart = useAppSelector(selectCart);
   const typedCode = acceptPromos ? cart.promoCode.trim() : '';
-  const settledCode = useDebouncedValue(typedCode, PROMO_DEBOUNCE_MS);
-  const promoCode = settledCode || undefined;
+  const debouncedCode = useDebouncedValue(typedCode, PROMO_DEBOUNCE_MS);
+  const promoCode = debouncedCode || undefined;
   const lines = cart.lines.map(({ticketTypeId, quantity}) => ({
     ticketTypeId,
     quantity,
@@ -29,22 +29,22 @@ export function useCartQuote() {
     options,
   );
   const isPromoRefused = getProblem(promoQuery.error)?.field === 'promoCode';
-  const plainQuery = useGetQuoteQuery(
+  const fallbackQuery = useGetQuoteQuery(
     canQuote && isPromoRefused ? {eventId, quoteRequest: {lines}} : skipToken,
     options,
   );
 
-  const query = isPromoRefused ? plainQuery : promoQuery;
-  const isSettled = typedCode === settledCode;
+  const query = isPromoRefused ? fallbackQuery : promoQuery;
+  const isDebounceComplete = typedCode === debouncedCode;
   return {
     /** The previous quote stays while the next one loads. */
     quote: query.error ? undefined : (query.data ?? promoQuery.data),
-    isCurrent: isSettled && query.isSuccess && !query.isFetching,
+    isCurrent: isDebounceComplete && query.isSuccess && !query.isFetching,
     error: query.error,
     refetch: query.refetch,
     promoCode,
     promoError:
-      isPromoRefused && isSettled
+      isPromoRefused && isDebounceComplete
         ? getErrorMessage(promoQuery.error)
         : undefined,
   };

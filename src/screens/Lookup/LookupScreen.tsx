@@ -14,14 +14,14 @@ const MODES = [
 ] as const;
 
 export function LookupScreen() {
-  const canSeeVouchers = useHasPermission('sell');
+  const canViewVouchers = useHasPermission('sell');
   const [mode, setMode] = useState<'orders' | 'vouchers'>('orders');
   const [searchText, setSearchText] = useState('');
   const [voucherText, setVoucherText] = useState('');
 
   return (
     <Screen isFullWidth header={<TabHeader title="Lookup" />}>
-      {canSeeVouchers && (
+      {canViewVouchers && (
         <View style={styles.modes}>
           <SegmentedControl
             label="Look up"
@@ -31,7 +31,7 @@ export function LookupScreen() {
           />
         </View>
       )}
-      {canSeeVouchers && mode === 'vouchers' ? (
+      {canViewVouchers && mode === 'vouchers' ? (
         <VoucherSearch text={voucherText} onChangeText={setVoucherText} />
       ) : (
         <OrderSearch text={searchText} onChangeText={setSearchText} />

@@ -13,13 +13,13 @@ const ORDER_POLLING_INTERVAL_MS = 10_000;
 
 /** An order and its records, which other devices and background jobs can change. */
 export function useOrderDetail(orderId: string) {
-  const canSeeMoney = useHasPermission('sell');
+  const canViewAmounts = useHasPermission('sell');
   const options = usePollingOptions(ORDER_POLLING_INTERVAL_MS);
-  const moneyOptions = {...options, skip: !canSeeMoney};
+  const billingOptions = {...options, skip: !canViewAmounts};
   const orderQuery = useGetOrderQuery({orderId}, options);
   const historyQuery = useListOrderHistoryQuery({orderId}, options);
-  const refundsQuery = useGetOrderRefundsQuery({orderId}, moneyOptions);
-  const exchangesQuery = useListOrderExchangesQuery({orderId}, moneyOptions);
+  const refundsQuery = useGetOrderRefundsQuery({orderId}, billingOptions);
+  const exchangesQuery = useListOrderExchangesQuery({orderId}, billingOptions);
 
   const {refetch: refetchOrder} = orderQuery;
   const {refetch: refetchHistory} = historyQuery;
@@ -30,11 +30,11 @@ export function useOrderDetail(orderId: string) {
       Promise.all([
         refetchOrder(),
         refetchHistory(),
-        canSeeMoney && refetchRefunds(),
-        canSeeMoney && refetchExchanges(),
+        canViewAmounts && refetchRefunds(),
+        canViewAmounts && refetchExchanges(),
       ]),
     [
-      canSeeMoney,
+      canViewAmounts,
       refetchExchanges,
       refetchHistory,
       refetchOrder,

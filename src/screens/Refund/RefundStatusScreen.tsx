@@ -19,7 +19,7 @@ import {
 import {
   getRefundBadge,
   getRefundPhase,
-  getStatusAmount,
+  getStatusAmountCents,
   isOpenRefund,
   isPartlyFailed,
 } from '../../features/refunds/refundPhase';
@@ -129,7 +129,7 @@ export function RefundStatusScreen({
         <StatusMessage
           {...describeStatus(refund, canApprove)}
           tone={phase === 'denied' ? 'danger' : tone}
-          amount={formatMoney(getStatusAmount(refund))}
+          amount={formatMoney(getStatusAmountCents(refund))}
           isPulsing={phase === 'requested' || phase === 'sending'}
           isCompact>
           <View style={styles.details}>

@@ -16,7 +16,7 @@ import {
 } from '../../../features/refunds/refundLabels';
 import {
   getRefundBadge,
-  getStatusAmount,
+  getStatusAmountCents,
 } from '../../../features/refunds/refundPhase';
 import {useGetRefundQuery} from '../../../features/refunds/refundsApi';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
@@ -45,7 +45,7 @@ export function ApprovalCard({refund: listedRefund, isListed}: ApprovalRow) {
         style={styles.details}>
         <View style={styles.amountRow}>
           <Text variant="heading" isNumeric>
-            {formatMoney(getStatusAmount(refund))}
+            {formatMoney(getStatusAmountCents(refund))}
           </Text>
           {refund.status === 'requested' ? (
             <Badge

@@ -69,7 +69,7 @@ export function ScheduleList({sessions, onSessionPress, onRefresh}: Props) {
     });
   }
 
-  function followScroll() {
+  function updateSelectedDate() {
     if (isUserScrolling.current && listRef.current) {
       setSelectedDate(rows[listRef.current.getFirstVisibleIndex()]?.date);
     }
@@ -96,7 +96,7 @@ export function ScheduleList({sessions, onSessionPress, onRefresh}: Props) {
         onScrollBeginDrag={() => {
           isUserScrolling.current = true;
         }}
-        onScroll={followScroll}
+        onScroll={updateSelectedDate}
       />
     </>
   );

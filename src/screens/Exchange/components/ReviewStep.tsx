@@ -62,8 +62,9 @@ export function ReviewStep({
   });
 
   // The delay keeps a double tap on the ticket type from also confirming the exchange.
-  const isQuoteSettled = useDebouncedValue(query.data !== undefined);
-  const canConfirm = isQuoteSettled && query.currentData && !query.isError;
+  const hasConfirmDelayElapsed = useDebouncedValue(query.data !== undefined);
+  const canConfirm =
+    hasConfirmDelayElapsed && query.currentData && !query.isError;
 
   function confirmExchange({differenceCents}: ExchangeQuote) {
     return handleSubmit(holder =>

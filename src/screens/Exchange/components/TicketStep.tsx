@@ -7,7 +7,7 @@ import {TicketSearch} from '../../../components/TicketSearch';
 import {
   describeTicketHold,
   describeTicketUse,
-  isLiveTicket,
+  isActiveTicket,
 } from '../../../features/orders/tickets';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
 import {StepScreen} from './StepScreen';
@@ -22,7 +22,7 @@ interface Props {
 
 export function TicketStep({order, orderRefunds, error, onChoose}: Props) {
   const formatMoney = useFormatMoney();
-  const tickets = order.tickets.filter(isLiveTicket);
+  const tickets = order.tickets.filter(isActiveTicket);
 
   function renderTicket(ticket: Ticket) {
     const hold = describeTicketHold(ticket, orderRefunds);

@@ -12,7 +12,7 @@ import {Text} from '../../../components/Text';
 import {TicketCard} from '../../../components/TicketCard';
 import {Touchable} from '../../../components/Touchable';
 import {useSendWaiverEmailMutation} from '../../../features/orders/ordersApi';
-import {isLiveTicket} from '../../../features/orders/tickets';
+import {isActiveTicket} from '../../../features/orders/tickets';
 import {useIsOffline} from '../../../hooks/useIsOffline';
 import {useHasPermission} from '../../../hooks/useWorkspace';
 import {sizes, spacing, useTheme} from '../../../styles';
@@ -32,8 +32,9 @@ interface Props {
 export function TicketRow({ticket, order, hold, onCheckIn}: Props) {
   const {colors} = useTheme();
   const isOffline = useIsOffline();
-  const isLive = isLiveTicket(ticket);
-  const canSendWaiver = useHasPermission('sell') && ticket.hasWaiver && isLive;
+  const isActive = isActiveTicket(ticket);
+  const canSendWaiver =
+    useHasPermission('sell') && ticket.hasWaiver && isActive;
   const canUndo =
     useHasPermission('undo_check_in') && ticket.status === 'checked_in';
   const [sendWaiverEmail] = useSendWaiverEmailMutation();
@@ -47,7 +48,7 @@ export function TicketRow({ticket, order, hold, onCheckIn}: Props) {
     <View style={styles.titles}>
       <Text
         variant="rowTitle"
-        color={isLive ? 'text' : 'textSecondary'}
+        color={isActive ? 'text' : 'textSecondary'}
         numberOfLines={4}>
         {ticket.ticketTypeName}
       </Text>
@@ -61,7 +62,7 @@ export function TicketRow({ticket, order, hold, onCheckIn}: Props) {
   );
 
   function renderStatus() {
-    if (!isLive) {
+    if (!isActive) {
       const label = ticket.status === 'refunded' ? 'Refunded' : 'Exchanged';
       return <Badge label={label} isUppercase />;
     }
@@ -96,7 +97,7 @@ export function TicketRow({ticket, order, hold, onCheckIn}: Props) {
   return (
     <>
       <View style={styles.wrappingRow}>
-        {isLive && ticket.qrToken ? (
+        {isActive && ticket.qrToken ? (
           <Touchable
             aria-label={`${name}, ${hold ? `${hold}, ` : ''}show QR code`}
             onPress={() => setOverlay('code')}

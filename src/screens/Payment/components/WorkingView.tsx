@@ -40,7 +40,7 @@ interface Props {
 
 export function WorkingView({state, activity}: Props) {
   const amount = useAmountDue(state);
-  // The first moments are excluded, where a double tap on Pay would land on Cancel.
+  // Disabled while a command is unanswered, so that a double tap on Pay cannot press Cancel.
   const canCancel = activity === 'charging' && !state.command;
   return (
     <Screen

@@ -3,7 +3,7 @@ import {Notice} from '../../../components/Notice';
 import {PriceBreakdown} from '../../../components/PriceBreakdown';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {describeTenders} from '../../../features/checkout/paymentLabels';
-import {isLiveTicket} from '../../../features/orders/tickets';
+import {isActiveTicket} from '../../../features/orders/tickets';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
 import {formatCount} from '../../../utils/text';
 import {ReceiptHeader} from './ReceiptHeader';
@@ -19,7 +19,7 @@ export function SaleReceipt({order, recipient}: Props) {
   const formatMoney = useFormatMoney();
   const totals = order.billing?.totals;
   // A sale that is resumed much later may have been refunded or exchanged since.
-  const tickets = order.tickets.filter(isLiveTicket);
+  const tickets = order.tickets.filter(isActiveTicket);
   const unsentWaiverCount = tickets.filter(
     ticket => ticket.hasWaiver && !ticket.holderEmail && !order.customerEmail,
   ).length;

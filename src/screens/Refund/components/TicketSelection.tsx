@@ -8,7 +8,7 @@ import {TicketSearch} from '../../../components/TicketSearch';
 import {
   describeTicketHold,
   describeTicketUse,
-  isLiveTicket,
+  isActiveTicket,
 } from '../../../features/orders/tickets';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
 import {spacing} from '../../../styles';
@@ -28,8 +28,8 @@ export function TicketSelection({
   onChange,
 }: Props) {
   const formatMoney = useFormatMoney();
-  const liveTickets = useMemo(
-    () => order.tickets.filter(isLiveTicket),
+  const activeTickets = useMemo(
+    () => order.tickets.filter(isActiveTicket),
     [order.tickets],
   );
 
@@ -83,7 +83,7 @@ export function TicketSelection({
   }
 
   return (
-    <TicketSearch tickets={liveTickets} renderToolbar={renderToolbar}>
+    <TicketSearch tickets={activeTickets} renderToolbar={renderToolbar}>
       {tickets => tickets.map(renderTicket)}
     </TicketSearch>
   );
