@@ -92,6 +92,19 @@ export class AppDriver {
     return this.page.route(`**/api${path}`, () => {});
   }
 
+  /** Lets the next successful POST to `path` take effect, and drops its response. */
+  async dropNextResponse(path: string) {
+    let isDropped = false;
+    await this.page.route(`**/api${path}`, async route => {
+      if (isDropped || route.request().method() !== 'POST') {
+        return route.fallback();
+      }
+      const response = await route.fetch();
+      isDropped = response.ok();
+      await (isDropped ? route.abort() : route.fulfill({response}));
+    });
+  }
+
   /** Answers matching API requests with problem details. */
   failRequests(path: string, status = 500, code = 'internal_error') {
     return this.page.route(`**/api${path}`, route =>

@@ -134,15 +134,9 @@ export async function enterRefundAmount(app: AppDriver, text: string) {
   await app.getField('Amount to refund').fill(text);
 }
 
-/** Lets the next matching POST reach the server, then drops its response. */
-export async function dropNextResponse(app: AppDriver, path: string) {
-  let isDropped = false;
-  await app.page.route(`**/api${path}`, async route => {
-    if (isDropped || route.request().method() !== 'POST') {
-      return route.fallback();
-    }
-    isDropped = true;
-    await route.fetch();
-    await route.abort();
+export function checkInFirstTicket({seller, event, order}: Sale) {
+  return seller.post(`/events/${event.id}/check-ins`, {
+    scanId: crypto.randomUUID(),
+    ticketId: order.tickets[0].id,
   });
 }

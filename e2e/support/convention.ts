@@ -90,3 +90,21 @@ export function defineConvention(
     ...overrides,
   };
 }
+
+/** The `createSale` definition of three convention tickets, with holders and a promo code. */
+export function defineFamilySale(eventOverrides = {}, roles = ['full_admin']) {
+  return {
+    roles,
+    events: [defineConvention(eventOverrides)],
+    customerEmail: 'priya@example.com',
+    promoCode: 'FAN10',
+    lines: [
+      {
+        name: 'Weekend Pass',
+        quantity: 2,
+        holders: [{name: 'Priya Raman'}, {name: 'Arjun Raman'}],
+      },
+      {name: 'Stunt Workshop'},
+    ],
+  };
+}

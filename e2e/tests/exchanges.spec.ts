@@ -2,7 +2,6 @@ import type {AppDriver} from '../support/AppDriver.ts';
 import {
   chooseOption,
   createSale,
-  dropNextResponse,
   openOrder,
   type Sale,
 } from '../support/afterSale.ts';
@@ -117,7 +116,7 @@ test('an exchange whose response was lost credits once', async ({
   server,
 }) => {
   const sale = await createSale(server, {events: [{ticketTypes}]});
-  await dropNextResponse(app, '/tickets/*/exchanges');
+  await app.dropNextResponse('/tickets/*/exchanges');
   await reviewExchange(app, sale, 'Evening Pass');
   await app.getButton('Exchange and credit $15.00').click();
 

@@ -3,20 +3,6 @@ import {enterCard, observeSales, openCart, payBy} from '../support/sale.ts';
 
 const READER_PROMPT = 'Tap, insert or swipe';
 
-/** Lets the next successful request to `path` take effect, and drops its response. */
-async function loseNextResponse(page, path: string) {
-  let isLost = false;
-  await page.route(`**/api${path}`, async route => {
-    const response = await route.fetch();
-    if (response.ok() && !isLost) {
-      isLost = true;
-      await route.abort();
-    } else {
-      await route.fulfill({response});
-    }
-  });
-}
-
 async function startWaitingPayment(app, server) {
   const scenario = await server.createScenario({
     settings: {readerOutcome: 'wait'},
@@ -33,14 +19,10 @@ async function expectOneSale(app, sales) {
   expect(await sales.listChargedAmounts()).toEqual([5000]);
 }
 
-test('creates one order when its response is lost', async ({
-  app,
-  server,
-  page,
-}) => {
+test('creates one order when its response is lost', async ({app, server}) => {
   const scenario = await server.createScenario();
   await openCart(app, scenario);
-  await loseNextResponse(page, '/events/*/orders');
+  await app.dropNextResponse('/events/*/orders');
 
   await payBy(app);
 
@@ -50,11 +32,10 @@ test('creates one order when its response is lost', async ({
 test('charges once when the payment response is lost', async ({
   app,
   server,
-  page,
 }) => {
   const scenario = await server.createScenario();
   await openCart(app, scenario);
-  await loseNextResponse(page, '/orders/*/payment-intents');
+  await app.dropNextResponse('/orders/*/payment-intents');
 
   await payBy(app);
 
@@ -64,11 +45,10 @@ test('charges once when the payment response is lost', async ({
 test('charges a typed card once when the response is lost', async ({
   app,
   server,
-  page,
 }) => {
   const scenario = await server.createScenario();
   await openCart(app, scenario);
-  await loseNextResponse(page, '/payment-intents/*/confirm');
+  await app.dropNextResponse('/payment-intents/*/confirm');
 
   await payBy(app, 'Enter card');
   await enterCard(app);

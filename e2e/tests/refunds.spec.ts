@@ -3,7 +3,6 @@ import {
   chooseOption,
   createMixedOrder,
   createSale,
-  dropNextResponse,
   enterRefundAmount,
   openRefundForm,
   type Sale,
@@ -160,7 +159,7 @@ test('a failed refund leaves the ticket valid and points to a supervisor', async
 
 test('a refund whose response was lost is made once', async ({app, server}) => {
   const sale = await createSale(server);
-  await dropNextResponse(app, '/orders/*/refunds');
+  await app.dropNextResponse('/orders/*/refunds');
   await openRefundForm(app, sale);
   await enterRefundAmount(app, '$10');
   await app.getButton('Refund $10.00').click();
@@ -175,7 +174,7 @@ test('a refund whose response was lost is made once', async ({app, server}) => {
 
 test.describe('after a restart that lost a refund’s response', () => {
   async function repeatRefund(app: AppDriver, sale: Sale) {
-    await dropNextResponse(app, '/orders/*/refunds');
+    await app.dropNextResponse('/orders/*/refunds');
     await openRefundForm(app, sale);
     await enterRefundAmount(app, '10');
     await app.getButton('Refund $10.00').click();
