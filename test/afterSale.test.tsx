@@ -12,6 +12,7 @@ import {
   createResponse,
 } from '../dev/fake-api/responses';
 import {fakeApi, renderApp} from './renderApp';
+import {listIdempotencyKeys, pressButton} from './steps';
 
 const CREATE_REFUND = 'POST /orders/*/refunds';
 const REFUND_QUOTE = 'POST /orders/*/refund-quotes';
@@ -35,10 +36,6 @@ beforeEach(() => {
 
 function getButton(name: string | RegExp) {
   return screen.getByRole('button', {name});
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
 }
 
 async function openLookup() {
@@ -68,12 +65,6 @@ async function openApprovals() {
   await pressButton('Approvals');
   await screen.findByText('1 waiting');
   return app;
-}
-
-function listIdempotencyKeys(route: string) {
-  return fakeApi
-    .listRequests(route)
-    .map(({headers}) => headers['idempotency-key']);
 }
 
 describe('offline', () => {

@@ -15,6 +15,7 @@ import {
 } from '../dev/fake-api/saleFixtures';
 import {getLineDetails} from '../src/features/cart/cartLines';
 import {fakeApi, renderApp} from './renderApp';
+import {listIdempotencyKeys, pressButton} from './steps';
 import {changeAppState, pressAndroidBack} from './systemEvents';
 
 const CREATE_ORDER = 'POST /events/*/orders';
@@ -39,21 +40,11 @@ function serveOrder(status, payment) {
   fakeApi.setResponse(GET_PAYMENT, createResponse(payment));
 }
 
-async function pressEnabledButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
-}
-
 async function payForCart({quantity = 1} = {}) {
   const app = await renderApp({cart: {lines: [createLine(quantity)]}});
   fireEvent.press(await screen.findByText('Checkout'));
-  await pressEnabledButton(PAY);
+  await pressButton(PAY);
   return app;
-}
-
-function listKeys(route: string) {
-  return fakeApi
-    .listRequests(route)
-    .map(({headers}) => headers['idempotency-key']);
 }
 
 beforeEach(() => {
@@ -98,7 +89,7 @@ describe('creating the order', () => {
     fireEvent.press(await screen.findByText('Checkout'));
     keyValueStorage.setItem = () => Promise.reject(new Error('Disk full.'));
 
-    await pressEnabledButton(PAY);
+    await pressButton(PAY);
 
     expect(await screen.findByText('No card was charged.')).toBeVisible();
     expect(fakeApi.listRequests(CREATE_ORDER)).toEqual([]);
@@ -107,7 +98,9 @@ describe('creating the order', () => {
   it('replays the same key and body after a restart', async () => {
     fakeApi.setNextResponse(CREATE_ORDER, 'timeout');
     const {restartApp} = await payForCart();
-    await waitFor(() => expect(listKeys(CREATE_ORDER)).toHaveLength(1));
+    await waitFor(() =>
+      expect(listIdempotencyKeys(CREATE_ORDER)).toHaveLength(1),
+    );
 
     await restartApp();
 
@@ -172,10 +165,10 @@ describe('paying', () => {
     await screen.findByText('Card declined');
     serveOrder('pending', pendingPayment);
 
-    await pressEnabledButton('Try again · $120.00');
+    await pressButton('Try again · $120.00');
 
     await screen.findByText(READER_PROMPT);
-    expect(new Set(listKeys(START_PAYMENT)).size).toBe(2);
+    expect(new Set(listIdempotencyKeys(START_PAYMENT)).size).toBe(2);
   });
 
   it('repeats the key of an attempt that ended in a 500', async () => {
@@ -187,7 +180,7 @@ describe('paying', () => {
     await payForCart();
 
     await screen.findByText(READER_PROMPT);
-    const [firstKey, secondKey] = listKeys(START_PAYMENT);
+    const [firstKey, secondKey] = listIdempotencyKeys(START_PAYMENT);
     expect(secondKey).toBe(firstKey);
   });
 
@@ -223,7 +216,7 @@ describe('paying', () => {
     await screen.findByText(READER_PROMPT);
     await act(async () => device.setConnected(false));
 
-    await pressEnabledButton('Set aside');
+    await pressButton('Set aside');
 
     expect(
       await screen.findByText(/the next card on it pays this order/),
@@ -264,7 +257,7 @@ describe('Android Back', () => {
     const {getSavedState} = await pressBackAtReader();
     fireEvent.press(await screen.findByText('Cancel and go back'));
     await waitFor(() =>
-      expect(listKeys(CANCEL_ORDER).length).toBeGreaterThan(1),
+      expect(listIdempotencyKeys(CANCEL_ORDER).length).toBeGreaterThan(1),
     );
     expect(screen.getByText('Cancelling')).toBeVisible();
 

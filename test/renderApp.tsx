@@ -39,7 +39,6 @@ interface Options {
   /** Replaces the saved state that `hasEvent` and `cart` describe. */
   savedJson?: string;
   device?: FakeDevice;
-  window?: typeof PHONE_WINDOW;
   services?: Partial<Services>;
 }
 
@@ -50,7 +49,6 @@ export async function renderApp({
   cart,
   savedJson,
   device = new FakeDevice(),
-  window = PHONE_WINDOW,
   services: serviceOverrides,
 }: Options = {}) {
   const selection = {
@@ -93,7 +91,7 @@ export async function renderApp({
     await act(async () => {});
   }
 
-  Dimensions.set({window, screen: window});
+  Dimensions.set({window: PHONE_WINDOW, screen: PHONE_WINDOW});
   await launchApp();
 
   return {

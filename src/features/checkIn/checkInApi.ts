@@ -4,7 +4,7 @@ import {
 } from '../../api/generatedApi';
 import {cursorPagination} from '../../api/pagination';
 
-export const checkInApi = generatedApi
+const checkInApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       checkInTicket: {

@@ -1,7 +1,7 @@
 import {generatedApi} from '../../api/generatedApi';
 import {AFTER_SALE_TAGS} from '../refunds/refundsApi';
 
-export const exchangesApi = generatedApi.enhanceEndpoints({
+const exchangesApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getExchange: {providesTags: ['Order']},
     getExchangeQuote: {providesTags: ['Order'], keepUnusedDataFor: 0},

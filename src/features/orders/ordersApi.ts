@@ -5,7 +5,7 @@ import {
 } from '../../api/generatedApi';
 import {cursorPagination} from '../../api/pagination';
 
-export const ordersApi = generatedApi
+const ordersApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       cancelOrder: {invalidatesTags: ['Order', 'TicketType', 'Voucher']},

@@ -1,6 +1,6 @@
 import {generatedApi} from '../../api/generatedApi';
 
-export const readersApi = generatedApi.enhanceEndpoints({
+const readersApi = generatedApi.enhanceEndpoints({
   endpoints: {
     listReaders: {providesTags: ['Reader']},
     selectReader: {invalidatesTags: ['Reader']},
