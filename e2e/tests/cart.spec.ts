@@ -163,6 +163,7 @@ test('reduces the line when another counter sold the stock first', async ({
     app.getText('Only 1 left. The cart was updated.').last(),
   ).toBeVisible();
   await expect(app.getButton('Pay $50.00')).toBeEnabled();
+  expect(await observeSales(scenario).listChargedAmounts()).toEqual([5000]);
 });
 
 test('sells from the cart panel of a tablet', async ({app, server, page}) => {

@@ -23,6 +23,7 @@ import {
 import {selectUnconfirmedRefund} from '../../../features/unconfirmedRequests/unconfirmedRequestsSlice';
 import {useBackInterceptor} from '../../../hooks/useBackInterceptor';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {useIsOffline} from '../../../hooks/useIsOffline';
 import {useAppSelector} from '../../../redux/hooks';
 import {useRefundForm} from '../useRefundForm';
@@ -38,6 +39,7 @@ export function RefundForm({order, orderRefunds}: Props) {
   const navigation = useNavigation();
   const formatMoney = useFormatMoney();
   const isOffline = useIsOffline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const controller = useRefundForm(order, orderRefunds);
   const {form, values, quote, quoteQuery, creation, repeatRefund} = controller;
   const unconfirmedRefund = useAppSelector(state =>
@@ -100,7 +102,7 @@ export function RefundForm({order, orderRefunds}: Props) {
         <ActionBar>
           <ErrorNotice error={!quoteQuery.error && creation.error} />
           <QuoteErrorNotice query={quoteQuery} />
-          {reductionWarning && (
+          {reductionWarning && !isKeyboardVisible && (
             <Notice tone="warning" message={reductionWarning} />
           )}
           <Button
