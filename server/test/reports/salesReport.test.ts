@@ -76,7 +76,7 @@ describe('a day with every kind of transaction', () => {
   });
 });
 
-test('counts a sale on its day in the time zone of the event', async () => {
+test('counts a sale on its day and hour in the time zone of the event', async () => {
   const office = await createBoxOffice(server);
   const {id} = await office.sell();
   await server.query(
@@ -84,9 +84,13 @@ test('counts a sale on its day in the time zone of the event', async () => {
     [id],
   );
 
-  const {days} = await getReport(office, 'from=2027-07-10&to=2027-07-10');
+  const {days, hours} = await getReport(
+    office,
+    'from=2027-07-10&to=2027-07-10',
+  );
 
   expect(days).toMatchObject([{date: '2027-07-10', salesCents: 5000}]);
+  expect(hours).toEqual([{hour: 23, netCents: 5000}]);
 });
 
 test('reports zeros for a period without sales', async () => {

@@ -61,6 +61,14 @@ export function formatTime(timestamp: string): string {
   return formatWallClock(timestamp, {timeStyle: 'short'});
 }
 
+/** 15 is "3 PM". */
+export function formatHour(hour: number): string {
+  return new Date(Date.UTC(0, 0, 1, hour)).toLocaleString(LOCALE, {
+    hour: 'numeric',
+    timeZone: 'UTC',
+  });
+}
+
 export function formatDateTime(timestamp: string): string {
   return formatWallClock(timestamp, {dateStyle: 'medium', timeStyle: 'short'});
 }

@@ -1,6 +1,7 @@
 import {queryRowsUnprepared, type Transaction} from '../../db/query.ts';
 import {buildPeriodCondition} from './period.ts';
 import type {
+  HourTotals,
   MethodTotals,
   MovementTotals,
   SalesBreakdown,
@@ -40,6 +41,17 @@ export function sumMovements(transaction: Transaction, values: unknown[]) {
      FROM sums
      GROUP BY GROUPING SETS ((), day, operator_email)
      ORDER BY day, net_cents DESC, operator_email`,
+    values,
+  );
+}
+
+export function sumByHour(transaction: Transaction, values: unknown[]) {
+  return queryRowsUnprepared<HourTotals>(
+    transaction,
+    `SELECT date_part('hour', occurred_at AT TIME ZONE $2)::int AS hour, sum(amount_cents) AS net_cents
+     FROM (${MOVEMENTS}) AS movements
+     GROUP BY 1
+     ORDER BY 1`,
     values,
   );
 }

@@ -3,6 +3,7 @@ import {runTransaction} from '../../db/query.ts';
 import {assertValidPeriod, listPeriodValues, type Period} from './period.ts';
 import {
   sumBreakdown,
+  sumByHour,
   sumByMethod,
   sumByTicketType,
   sumMovements,
@@ -29,10 +30,12 @@ export function getSalesReport(
     if (!totals || !breakdown) {
       throw new Error(`An aggregate of event ${eventId} returned no row.`);
     }
+    const days = sums.flatMap(({date, ...sum}) => (date ? {date, ...sum} : []));
     return {
       totals,
       breakdown,
-      days: sums.flatMap(({date, ...sum}) => (date ? {date, ...sum} : [])),
+      days,
+      hours: days.length === 1 ? await sumByHour(transaction, values) : [],
       operators: sums.flatMap(({email, ...sum}) =>
         email ? {email, ...sum} : [],
       ),

@@ -1,9 +1,9 @@
 import {Type, type Static} from 'typebox';
 import {IntegerCursor} from '../../http/pagination.ts';
-import {Id, Input, Nullable, Text, Timestamp} from '../../http/schemaTypes.ts';
+import {Id, Nullable, Text, Timestamp} from '../../http/schemaTypes.ts';
+import {TimezoneQuerySchema} from '../catalog/schemas.ts';
 import {AuditActionSchema} from '../orders/schemas.ts';
 import {PaymentMethodSchema} from '../payments/schemas.ts';
-import {VoucherSchema, VoucherStatusSchema} from '../vouchers/schemas.ts';
 import {PERIOD_PROPERTIES} from './period.ts';
 
 export const ReportQuerySchema = Type.Object(PERIOD_PROPERTIES);
@@ -64,6 +64,12 @@ const MethodTotalsSchema = Type.Object(
 );
 export type MethodTotals = Static<typeof MethodTotalsSchema>;
 
+const HourTotalsSchema = Type.Object({
+  hour: Type.Integer({description: "0 to 23, in the event's time zone."}),
+  netCents: Type.Integer(),
+});
+export type HourTotals = Static<typeof HourTotalsSchema>;
+
 export const SalesReportSchema = Type.Object(
   {
     totals: MovementTotalsSchema,
@@ -75,6 +81,10 @@ export const SalesReportSchema = Type.Object(
       }),
       {description: 'Oldest first, without days on which nothing moved.'},
     ),
+    hours: Type.Array(HourTotalsSchema, {
+      description:
+        'Only when days has one item. Earliest first, without hours in which nothing moved.',
+    }),
     operators: Type.Array(
       Type.Object({email: Type.String(), ...MovementTotalsSchema.properties}),
     ),
@@ -87,9 +97,6 @@ export const SalesReportSchema = Type.Object(
   },
 );
 export type SalesReport = Static<typeof SalesReportSchema>;
-
-/** Times are in the time zone of `eventId`, or else UTC. */
-export const TimezoneQuerySchema = Type.Object({eventId: Type.Optional(Id)});
 
 export const AuditQuerySchema = Type.Object({
   ...TimezoneQuerySchema.properties,
@@ -113,41 +120,3 @@ export const AuditLogEntrySchema = Type.Object(
   {title: 'AuditLogEntry'},
 );
 export type AuditLogEntry = Static<typeof AuditLogEntrySchema>;
-
-export const VoucherParams = Type.Object({voucherId: Id});
-
-export const VoucherListQuerySchema = Type.Object({
-  ...TimezoneQuerySchema.properties,
-  status: Type.Optional(VoucherStatusSchema),
-  cursor: Type.Optional(Id),
-});
-export type VoucherListQuery = Static<typeof VoucherListQuerySchema>;
-
-export const IssuedVoucherSchema = Type.Object(
-  {
-    id: Id,
-    codeLast4: Type.String({description: 'A whole code can be spent.'}),
-    status: VoucherStatusSchema,
-    issuedCents: Type.Integer(),
-    balanceCents: Type.Integer(),
-    createdAt: Timestamp,
-  },
-  {title: 'IssuedVoucher'},
-);
-export type IssuedVoucher = Static<typeof IssuedVoucherSchema>;
-
-export const VoucherLedgerSchema = Type.Object(
-  {
-    ...IssuedVoucherSchema.properties,
-    entries: VoucherSchema.properties.entries,
-  },
-  {title: 'VoucherLedger'},
-);
-
-export const VoucherBalanceSchema = Type.Object(
-  {voucherCount: Type.Integer(), balanceCents: Type.Integer()},
-  {title: 'VoucherBalance', description: 'Of all active vouchers.'},
-);
-export type VoucherBalance = Static<typeof VoucherBalanceSchema>;
-
-export const VoidRequestSchema = Input({reason: Text(1, 500)}, 'VoidRequest');

@@ -9,16 +9,18 @@ import {
   formatCompactMoney,
   formatDate,
   formatDay,
+  formatHour,
   formatMoney,
 } from '../../utils/format.ts';
 import {MovementTable} from './MovementTable.tsx';
 
 type Days = Schemas['SalesReport']['days'];
+type Hours = Schemas['SalesReport']['hours'];
 
 const SERIES = [{name: 'netCents', label: 'Net', color: 'var(--foyer-accent)'}];
 
 /** Includes the days without sales, so that the axis is a calendar. */
-function listChartPoints(days: Days) {
+function listDayPoints(days: Days) {
   const netByDate = new Map(days.map(day => [day.date, day.netCents]));
   const lastDate = days.at(-1)?.date ?? '';
   const points = [];
@@ -27,18 +29,33 @@ function listChartPoints(days: Days) {
     date && date <= lastDate;
     date = addDays(date, 1)
   ) {
-    points.push({day: formatDay(date), netCents: netByDate.get(date) ?? 0});
+    points.push({label: formatDay(date), netCents: netByDate.get(date) ?? 0});
   }
   return points;
 }
 
-export function DailySales({days}: {days: Days}) {
+/** Includes the hours without sales between the first and the last. */
+function listHourPoints(hours: Hours) {
+  const netByHour = new Map(hours.map(({hour, netCents}) => [hour, netCents]));
+  const lastHour = Math.max(...netByHour.keys());
+  const points = [];
+  for (let hour = Math.min(...netByHour.keys()); hour <= lastHour; hour++) {
+    points.push({label: formatHour(hour), netCents: netByHour.get(hour) ?? 0});
+  }
+  return points;
+}
+
+/** A single day is charted by hour. */
+export function DailySales({days, hours}: {days: Days; hours: Hours}) {
   const {currency} = useOrganization();
   const [view, setView] = useState('Chart');
+  const [firstDay] = days;
+  const isHourly = view === 'Chart' && firstDay && hours.length > 0;
 
   return (
     <Section
-      title="Net by day"
+      title={isHourly ? 'Net by hour' : 'Net by day'}
+      description={isHourly ? formatDay(firstDay.date) : undefined}
       actions={
         <SegmentedControl
           aria-label="View"
@@ -51,8 +68,8 @@ export function DailySales({days}: {days: Days}) {
       {view === 'Chart' ? (
         <BarChart
           h={260}
-          data={listChartPoints(days)}
-          dataKey="day"
+          data={isHourly ? listHourPoints(hours) : listDayPoints(days)}
+          dataKey="label"
           series={SERIES}
           tickLine="none"
           strokeDasharray="0"

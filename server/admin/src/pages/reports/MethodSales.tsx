@@ -56,8 +56,8 @@ export function MethodSales({methods}: {methods: MethodTotals[]}) {
       {collectedCents > 0 && (
         <DonutChart
           mx="auto"
-          size={168}
-          thickness={20}
+          size={184}
+          thickness={16}
           strokeColor="var(--foyer-surface)"
           strokeWidth={2}
           tooltipDataSource="segment"

@@ -68,7 +68,7 @@ function Report({report, period}: {report: SalesReport; period: Period}) {
       <Headlines {...report} />
       {hasCounterActivity ? (
         <>
-          <DailySales days={report.days} />
+          <DailySales days={report.days} hours={report.hours} />
           <SimpleGrid cols={{base: 1, lg: 2}}>
             <Statement {...report} />
             <MethodSales methods={report.methods} />
