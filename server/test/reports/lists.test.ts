@@ -45,6 +45,16 @@ describe('the audit log', () => {
     ]);
   });
 
+  test('filters by an order number typed without its hyphen', async () => {
+    const [{order}] = await listEntries('action=sale');
+
+    expect(
+      await listEntries(
+        `action=sale&orderNumber=${order.number.replace('-', '')}`,
+      ),
+    ).toMatchObject([{order}]);
+  });
+
   test('filters by date', async () => {
     expect(await listEntries('to=2000-01-01')).toEqual([]);
   });

@@ -3,7 +3,10 @@ import {createPage, PAGE_SIZE} from '../../http/pagination.ts';
 import {buildPeriodCondition, listPeriodValues} from './period.ts';
 import type {AuditLogEntry, AuditQuery} from './schemas.ts';
 
-/** Newest first. Planned per call, so that each filter uses its own index. */
+/**
+ * Newest first. Planned per call, so that each filter uses its own index.
+ * `orderNumber` also matches a box-office number typed without its hyphen.
+ */
 export async function listAuditEntries(
   db: Database,
   orgId: string,
@@ -24,7 +27,7 @@ export async function listAuditEntries(
        AND ($7::text IS NULL OR order_id = ANY (ARRAY(
          SELECT id FROM orders
          WHERE event_id = ANY (ARRAY(SELECT id FROM events WHERE org_id = $1))
-           AND number IN ($7, upper($7))
+           AND number IN ($7, upper($7), regexp_replace(upper($7), '^(.{4}) ?(.{4})$', '\\1-\\2'))
        )))
        AND ($8::bigint IS NULL
          OR (created_at, id) < ((SELECT created_at FROM audit_entries WHERE id = $8), $8))
@@ -43,7 +46,10 @@ export async function listAuditEntries(
   return createPage(rows, row => row.id);
 }
 
-/** Everyone with an entry, including former staff. Reads one index entry per operator. */
+/**
+ * Everyone with an entry, including former staff. Equals SELECT DISTINCT operator_email,
+ * but each recursion reads only the next operator's first index entry.
+ */
 export function listAuditOperators(db: Database, orgId: string) {
   return queryRowsUnprepared<{email: string}>(
     db,
