@@ -1,5 +1,6 @@
 import {useRef} from 'react';
 import {ActivityIndicator, type StyleProp, type ViewStyle} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {
   createStyles,
   radii,
@@ -52,6 +53,7 @@ export function Button({
 }: Props) {
   const styles = useStyles();
   const color = useTheme().colors[labelColor];
+  const isLargeText = useIsLargeText();
   // A ref, because a second tap can arrive before `isLoading` has rendered.
   const isPending = useRef(false);
 
@@ -82,7 +84,7 @@ export function Button({
         style,
       ]}>
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
-      {!isLoading && icon && <Icon name={icon} color={color} />}
+      {!isLoading && !isLargeText && icon && <Icon name={icon} color={color} />}
       <Text
         variant={isCompact ? 'bodyStrong' : 'button'}
         color={labelColor}

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {spacing, type Tone} from '../styles';
 import {Button} from './Button';
 import type {IconName} from './Icon';
@@ -19,12 +19,13 @@ interface Props {
 }
 
 export function EmptyState({icon, title, message, tone, action}: Props) {
+  const {fontScale} = useWindowDimensions();
   const [isIconVisible, setIsIconVisible] = useState(true);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       onLayout={({nativeEvent: {layout}}) =>
-        setIsIconVisible(layout.height >= MIN_HEIGHT_WITH_ICON)
+        setIsIconVisible(layout.height >= MIN_HEIGHT_WITH_ICON * fontScale)
       }
       contentContainerStyle={styles.content}>
       {isIconVisible && <IconTile icon={icon} tone={tone} size={84} />}

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {createStyles, spacing, useTheme} from '../styles';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
@@ -18,6 +19,7 @@ interface Props {
 export function NavigationCard({icon, title, subtitle, ...cardProps}: Props) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   const {isSelected, isDisabled} = cardProps;
   return (
     <Card
@@ -25,11 +27,13 @@ export function NavigationCard({icon, title, subtitle, ...cardProps}: Props) {
       aria-label={`${title}, ${subtitle}`}
       aria-selected={isSelected}
       style={[styles.card, isDisabled && styles.disabledCard]}>
-      <IconTile
-        icon={icon}
-        tone={isDisabled ? 'neutral' : 'accent'}
-        size={56}
-      />
+      {!isLargeText && (
+        <IconTile
+          icon={icon}
+          tone={isDisabled ? 'neutral' : 'accent'}
+          size={56}
+        />
+      )}
       <View style={styles.text}>
         <Text
           variant="button"

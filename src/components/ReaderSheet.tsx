@@ -1,6 +1,9 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {BottomSheet} from './BottomSheet';
 import {ReaderList} from './ReaderList';
+
+/** A fixed height keeps the sheet still while the list loads. */
+const LIST_HEIGHT = 340;
 
 interface Props {
   onSelected?(readerId: string): void;
@@ -10,8 +13,9 @@ interface Props {
 export const READER_SHEET_TITLE = 'Choose a reader';
 
 export function ReaderSheetBody({onSelected, onClose}: Props) {
+  const height = LIST_HEIGHT * useWindowDimensions().fontScale;
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, {height}]}>
       <ReaderList
         onSelected={readerId => {
           onSelected?.(readerId);
@@ -31,6 +35,5 @@ export function ReaderSheet(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  // A fixed height keeps the sheet still while the list loads.
-  list: {height: 340, flexShrink: 1},
+  list: {flexShrink: 1},
 });

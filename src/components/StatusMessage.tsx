@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useRingSize} from '../hooks/useRingSize';
 import {spacing, useTheme, type Tone} from '../styles';
 import type {IconName} from './Icon';
@@ -34,15 +35,18 @@ export function StatusMessage({
 }: Props) {
   const {solid} = useTheme().tones[tone];
   const size = useRingSize() * (isCompact ? 0.6 : 1);
+  const isLargeText = useIsLargeText();
   useAnnouncement([amount, title, message].filter(Boolean).join('. '));
   return (
     <ScrollContent contentContainerStyle={styles.content}>
-      <StatusRings
-        icon={icon}
-        color={solid}
-        isPulsing={isPulsing}
-        size={size}
-      />
+      {!isLargeText && (
+        <StatusRings
+          icon={icon}
+          color={solid}
+          isPulsing={isPulsing}
+          size={size}
+        />
+      )}
       <View style={styles.text}>
         {amount && (
           <Text variant="amount" isCentered isNumeric>

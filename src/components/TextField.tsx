@@ -6,6 +6,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {
   createStyles,
   getMaxFontScale,
@@ -55,6 +56,7 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles();
   const {colors, scheme} = useTheme();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -71,7 +73,7 @@ export function TextField({
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
         ]}>
-        {icon && <Icon name={icon} size={20} />}
+        {icon && !isLargeText && <Icon name={icon} size={20} />}
         <TextInput
           aria-label={label}
           accessibilityHint={error}

@@ -97,7 +97,7 @@ export function CheckInScreen() {
   }
 
   return (
-    <Screen header={<TabHeader title="Check-in" />}>
+    <Screen isFullWidth header={<TabHeader title="Check-in" />}>
       <SearchField
         label="Name, e-mail or order number"
         maxLength={MAX_SEARCH_LENGTH}

@@ -31,11 +31,11 @@ export function TicketTypeSheet({ticketTypeIds, ...sheetProps}: Props) {
 
   // A virtualized list has no height of its own. The estimate leaves room for
   // the checkout bar, so that rows stay under the finger when it appears.
-  const height = Math.max(
-    (ticketTypeIds.length * ESTIMATED_ROW_HEIGHT + CHECKOUT_BAR_HEIGHT) *
-      fontScale,
-    MIN_BODY_HEIGHT,
-  );
+  const height =
+    Math.max(
+      ticketTypeIds.length * ESTIMATED_ROW_HEIGHT + CHECKOUT_BAR_HEIGHT,
+      MIN_BODY_HEIGHT,
+    ) * fontScale;
 
   function openCart() {
     sheetProps.onClose();
