@@ -26,6 +26,7 @@ import {approvalRoutes} from './modules/refunds/approvalRoutes.ts';
 import {refundRoutes} from './modules/refunds/routes.ts';
 import {summaryRoutes} from './modules/summary/routes.ts';
 import {reportRoutes} from './modules/reports/routes.ts';
+import {voucherLedgerRoutes} from './modules/vouchers/ledgerRoutes.ts';
 import {voucherRoutes} from './modules/vouchers/routes.ts';
 import {registerApiReference} from './plugins/apiReference.ts';
 import {registerAuthorization} from './plugins/authorization.ts';
@@ -68,10 +69,11 @@ const API_ROUTES = [
   importRoutes,
   exportRoutes,
   reportRoutes,
+  voucherLedgerRoutes,
 ];
 
 export interface HttpOptions {
-  /** Addresses or CIDR ranges whose X-Forwarded-* headers are believed. */
+  /** Addresses or CIDR ranges whose X-Forwarded-* headers are trusted. */
   trustedProxies?: string;
 }
 

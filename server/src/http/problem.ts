@@ -104,3 +104,14 @@ export class ProblemError extends Error {
     this.extensions = extensions;
   }
 }
+
+/** Returns `value`, or throws not_found for the id in `field` when the query returned none. */
+export function requireFound<Value>(
+  value: Value | null | undefined,
+  field: string,
+): Value {
+  if (value === undefined || value === null) {
+    throw new ProblemError('not_found', `${field} was not found.`, {field});
+  }
+  return value;
+}

@@ -1,6 +1,6 @@
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {Database} from '../db/query.ts';
-import {ProblemError} from '../http/problem.ts';
+import {ProblemError, requireFound} from '../http/problem.ts';
 import {UUID_PATTERN} from '../http/schemaTypes.ts';
 import {
   findAccess,
@@ -9,8 +9,8 @@ import {
   type ResourceParameter,
 } from '../modules/auth/accessQueries.ts';
 import type {Actor, SignedInUser} from '../modules/auth/actor.ts';
-import {hashSessionToken} from '../modules/auth/authSessions.ts';
 import {hasPermission, type Permission} from '../modules/auth/permissions.ts';
+import {hashToken} from '../utils/codes.ts';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -29,7 +29,7 @@ const UUID = new RegExp(UUID_PATTERN);
 
 function getTokenHash(request: FastifyRequest): Buffer {
   const token = request.headers.authorization?.replace(/^Bearer /i, '');
-  return hashSessionToken(token ?? '');
+  return hashToken(token ?? '');
 }
 
 function createUnauthenticatedError(): ProblemError {
@@ -39,7 +39,7 @@ function createUnauthenticatedError(): ProblemError {
   );
 }
 
-async function authenticate(db: Database, request: FastifyRequest) {
+async function authenticateRequest(db: Database, request: FastifyRequest) {
   const user = await findSignedInUser(db, getTokenHash(request));
   if (!user) {
     throw createUnauthenticatedError();
@@ -47,7 +47,7 @@ async function authenticate(db: Database, request: FastifyRequest) {
   request.user = user;
 }
 
-async function authorize(
+async function authorizeRequest(
   db: Database,
   request: FastifyRequest,
   permission: Permission,
@@ -63,12 +63,8 @@ async function authorize(
   if (!access) {
     throw createUnauthenticatedError();
   }
-  const {role, isSuspended, ...identity} = access;
-  if (!role) {
-    throw new ProblemError('not_found', `${parameter} was not found.`, {
-      field: parameter,
-    });
-  }
+  const {isSuspended, ...identity} = access;
+  const role = requireFound(access.role, parameter);
   if (isSuspended) {
     throw new ProblemError(
       'organization_suspended',
@@ -103,7 +99,7 @@ export function registerAuthorization(
     }
     const hooks = [route.onRequest ?? []].flat();
     if (access === 'signed_in') {
-      route.onRequest = [...hooks, request => authenticate(db, request)];
+      route.onRequest = [...hooks, request => authenticateRequest(db, request)];
       return;
     }
     const parameter = route.url.match(/:(\w+)/)?.[1] ?? '';
@@ -114,7 +110,7 @@ export function registerAuthorization(
     }
     route.onRequest = [
       ...hooks,
-      request => authorize(db, request, access, parameter),
+      request => authorizeRequest(db, request, access, parameter),
     ];
   });
 }

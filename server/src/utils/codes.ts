@@ -1,4 +1,4 @@
-import {randomBytes, randomInt} from 'node:crypto';
+import {createHash, randomBytes, randomInt} from 'node:crypto';
 
 /** Uppercase letters and digits without I, O, 0 and 1, which are misread. */
 const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
@@ -17,4 +17,9 @@ export function normalizeCode(input: string): string {
 /** 128 random bits. Uppercase hexadecimal fits a QR code's compact alphanumeric mode. */
 export function generateToken(): string {
   return randomBytes(16).toString('hex').toUpperCase();
+}
+
+/** The stored form of a session token or an export link's token. */
+export function hashToken(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
 }

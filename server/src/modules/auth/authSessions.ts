@@ -1,12 +1,9 @@
-import {createHash, randomBytes} from 'node:crypto';
+import {randomBytes} from 'node:crypto';
 import {executeStatement, type Database} from '../../db/query.ts';
+import {hashToken} from '../../utils/codes.ts';
 
 /** Covers a multi-day event without a sign-in at the door. */
 const SESSION_LIFETIME_DAYS = 14;
-
-export function hashSessionToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
-}
 
 /** Returns the bearer token. Only its hash is stored. */
 export async function createAuthSession(
@@ -18,7 +15,7 @@ export async function createAuthSession(
     db,
     `INSERT INTO auth_sessions (user_id, token_hash, expires_at)
      VALUES ($1, $2, now() + make_interval(days => $3))`,
-    [userId, hashSessionToken(token), SESSION_LIFETIME_DAYS],
+    [userId, hashToken(token), SESSION_LIFETIME_DAYS],
   );
   return token;
 }

@@ -1,21 +1,23 @@
 import {queryOptionalRow, type Database} from '../../db/query.ts';
-import {ProblemError} from '../../http/problem.ts';
+import {requireFound} from '../../http/problem.ts';
+import type {Actor} from '../auth/actor.ts';
 
-/** For organization-wide routes that take an `eventId` to localize their timestamps. */
-export async function getEventTimezone(
+/**
+ * For organization-wide routes: sets `actor.timezone`, in which the response's
+ * timestamps are sent, to that of `eventId`. Without `eventId` it stays UTC.
+ */
+export async function applyEventTimezone(
   db: Database,
-  orgId: string,
-  eventId: string,
-): Promise<string> {
+  actor: Actor,
+  eventId?: string,
+): Promise<void> {
+  if (!eventId) {
+    return;
+  }
   const event = await queryOptionalRow<{timezone: string}>(
     db,
     'SELECT timezone FROM events WHERE id = $1 AND org_id = $2',
-    [eventId, orgId],
+    [eventId, actor.orgId],
   );
-  if (!event) {
-    throw new ProblemError('not_found', 'eventId was not found.', {
-      field: 'eventId',
-    });
-  }
-  return event.timezone;
+  actor.timezone = requireFound(event, 'eventId').timezone;
 }

@@ -64,3 +64,8 @@ export const SessionSchema = Type.Object(
   {title: 'Session'},
 );
 export type Session = Static<typeof SessionSchema>;
+
+/** The query string that `applyEventTimezone` reads, and its OpenAPI description. */
+export const TimezoneQuerySchema = Type.Object({eventId: Type.Optional(Id)});
+export const TIMEZONE_DESCRIPTION =
+  'Dates and times are in the time zone of eventId, or else UTC.';

@@ -7,6 +7,17 @@ export interface StockChange {
   quantity: number;
 }
 
+export function createInsufficientStockError(
+  {ticketTypeId, quantity}: StockChange,
+  remainingCount: number,
+): ProblemError {
+  return new ProblemError(
+    'insufficient_stock',
+    `Ticket type ${ticketTypeId} has ${remainingCount} left; ${quantity} requested.`,
+    {ticketTypeId, remainingCount},
+  );
+}
+
 async function applyStockChange(
   transaction: Transaction,
   {ticketTypeId, quantity}: StockChange,
@@ -25,11 +36,7 @@ async function applyStockChange(
     'SELECT stock - sold AS remaining_count FROM ticket_types WHERE id = $1',
     [ticketTypeId],
   );
-  throw new ProblemError(
-    'insufficient_stock',
-    `Ticket type ${ticketTypeId} has ${remainingCount} left; ${quantity} requested.`,
-    {ticketTypeId, remainingCount},
-  );
+  throw createInsufficientStockError({ticketTypeId, quantity}, remainingCount);
 }
 
 /**

@@ -3,8 +3,7 @@ import {Type} from 'typebox';
 import type {Routes} from '../../http/api.ts';
 import {ProblemError} from '../../http/problem.ts';
 import {EventParams} from '../../http/schemaTypes.ts';
-import {generateToken} from '../../utils/codes.ts';
-import {hashSessionToken} from '../auth/authSessions.ts';
+import {generateToken, hashToken} from '../../utils/codes.ts';
 import {hasPermission} from '../auth/permissions.ts';
 import {assertValidPeriod} from '../reports/period.ts';
 import {consumeExportLink, insertExportLink} from './linkQueries.ts';
@@ -43,7 +42,7 @@ export const exportRoutes: Routes = async (app, {context: {pool}}) => {
       const token = generateToken();
       await insertExportLink(
         pool,
-        hashSessionToken(token),
+        hashToken(token),
         actor.authSessionId,
         params.eventId,
         body,
@@ -56,7 +55,7 @@ export const exportRoutes: Routes = async (app, {context: {pool}}) => {
     DOWNLOAD_PATH,
     {
       config: {access: 'public'},
-      // A HEAD request would use up the link.
+      // A HEAD request would consume the link.
       exposeHeadRoute: false,
       schema: {
         operationId: 'downloadExport',
@@ -67,7 +66,7 @@ export const exportRoutes: Routes = async (app, {context: {pool}}) => {
       },
     },
     async ({query}, reply) => {
-      const link = await consumeExportLink(pool, hashSessionToken(query.token));
+      const link = await consumeExportLink(pool, hashToken(query.token));
       if (!link || !hasPermission(link.role, 'view_reports')) {
         throw new ProblemError(
           'not_found',

@@ -1,8 +1,9 @@
 import type pg from 'pg';
 import {runTransaction, type Database} from '../../db/query.ts';
-import {ProblemError} from '../../http/problem.ts';
+import {ProblemError, requireFound} from '../../http/problem.ts';
 import {enqueueJob} from '../../jobs/enqueueJob.ts';
 import type {Actor} from '../auth/actor.ts';
+import {createInsufficientStockError} from '../catalog/stock.ts';
 import {
   changeImportStatus,
   deleteImport,
@@ -22,13 +23,7 @@ export async function getImport(
   db: Database,
   importId: string,
 ): Promise<ImportState> {
-  const state = await findImport(db, importId);
-  if (!state) {
-    throw new ProblemError('not_found', 'importId was not found.', {
-      field: 'importId',
-    });
-  }
-  return state;
+  return requireFound(await findImport(db, importId), 'importId');
 }
 
 function createStatusError(importId: string): ProblemError {
@@ -93,10 +88,9 @@ function assertCommittable(state: ImportState): void {
   }
   for (const {id, quantity, remainingCount} of state.ticketTypes) {
     if (remainingCount !== null && quantity > remainingCount) {
-      throw new ProblemError(
-        'insufficient_stock',
-        `Ticket type ${id} has ${remainingCount} left; ${quantity} requested.`,
-        {ticketTypeId: id, remainingCount},
+      throw createInsufficientStockError(
+        {ticketTypeId: id, quantity},
+        remainingCount,
       );
     }
   }

@@ -10,13 +10,15 @@ import {createRowParser} from './parseRow.ts';
 import {
   analyzeOrders,
   analyzeRows,
+  preferIndexScans,
+} from './plannerQueries.ts';
+import {
   changeImportStatus,
   deleteCommittedFile,
   deleteImport,
   findImport,
   listImportTicketTypes,
   lockEventImports,
-  preferIndexScans,
   updateImportProgress,
   type ImportState,
   type StatusChange,

@@ -3,8 +3,8 @@ import {TextDecoder} from 'node:util';
 import {CsvError, parse} from 'csv-parse';
 import type {Database} from '../../db/query.ts';
 import {ProblemError} from '../../http/problem.ts';
+import {findChunk, insertChunk} from './chunkQueries.ts';
 import {countFilledCells, createFileError, CSV_OPTIONS} from './fileLayout.ts';
-import {findChunk, insertChunk} from './queries.ts';
 import {MAX_FILE_MEGABYTES, type FileLayout} from './schemas.ts';
 
 /** Parsing one chunk occupies the event loop for a few milliseconds. */

@@ -2,14 +2,10 @@ import type pg from 'pg';
 import {ProblemError} from '../../http/problem.ts';
 import {enqueueJob, removeJob} from '../../jobs/enqueueJob.ts';
 import type {Actor} from '../auth/actor.ts';
+import {findChunk} from './chunkQueries.ts';
 import {guessColumns} from './columnGuessing.ts';
 import {createFileError, detectLayout} from './fileLayout.ts';
-import {
-  deleteImport,
-  findChunk,
-  insertImport,
-  markImportUploaded,
-} from './queries.ts';
+import {deleteImport, insertImport, markImportUploaded} from './queries.ts';
 import {MAX_ROW_COUNT, type FileLayout} from './schemas.ts';
 import {readRecords, storeFile} from './storedFile.ts';
 

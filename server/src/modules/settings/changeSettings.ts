@@ -1,6 +1,5 @@
-import pg from 'pg';
+import type pg from 'pg';
 import {runTransaction, type Transaction} from '../../db/query.ts';
-import {ProblemError} from '../../http/problem.ts';
 import {insertAuditEntry, type AuditPayload} from '../audit/auditEntries.ts';
 import type {Actor} from '../auth/actor.ts';
 
@@ -46,28 +45,4 @@ export function auditSettingsChange(
     orderId: null,
     payload: {change, ...payload},
   });
-}
-
-/** `row` comes from a query that is scoped to the route's organization or event. */
-export function requireFound<Row>(row: Row | undefined, field: string): Row {
-  if (row === undefined) {
-    throw new ProblemError('not_found', `${field} was not found.`, {field});
-  }
-  return row;
-}
-
-const FOREIGN_KEY_VIOLATION = '23503';
-
-/** For `.catch` on a DELETE: foreign keys decide what has been used and must stay. */
-export function rejectIfReferenced(error: unknown): never {
-  if (
-    error instanceof pg.DatabaseError &&
-    error.code === FOREIGN_KEY_VIOLATION
-  ) {
-    throw new ProblemError(
-      'in_use',
-      `The resource cannot be deleted, because ${error.table} refer to it.`,
-    );
-  }
-  throw error;
 }

@@ -1,7 +1,7 @@
 import {Type} from 'typebox';
 import type {Routes} from '../../http/api.ts';
 import {Id, OrganizationParams, Text} from '../../http/schemaTypes.ts';
-import {getEventTimezone} from '../catalog/eventTimezone.ts';
+import {applyEventTimezone} from '../catalog/eventTimezone.ts';
 import {listVoucherEntries} from './queries.ts';
 import {VoucherSchema} from './schemas.ts';
 import {getVoucherByCode} from './vouchers.ts';
@@ -25,13 +25,7 @@ export const voucherRoutes: Routes = async (app, {context: {pool}}) => {
       },
     },
     async ({actor, query}) => {
-      if (query.eventId) {
-        actor.timezone = await getEventTimezone(
-          pool,
-          actor.orgId,
-          query.eventId,
-        );
-      }
+      await applyEventTimezone(pool, actor, query.eventId);
       const voucher = await getVoucherByCode(pool, actor, query.code);
       return {...voucher, entries: await listVoucherEntries(pool, voucher.id)};
     },

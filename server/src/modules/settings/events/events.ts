@@ -1,8 +1,8 @@
 import {tzOffset} from '@date-fns/tz';
 import type pg from 'pg';
-import {ProblemError} from '../../../http/problem.ts';
+import {ProblemError, requireFound} from '../../../http/problem.ts';
 import type {Actor} from '../../auth/actor.ts';
-import {changeSettings, requireFound} from '../changeSettings.ts';
+import {changeSettings} from '../changeSettings.ts';
 import {
   insertEvent,
   listDatabaseTimezones,
@@ -13,7 +13,7 @@ import {
 } from './queries.ts';
 import type {EventChanges, EventInput} from './schemas.ts';
 
-function isKnownToNode(timezone: string): boolean {
+function isNodeTimezone(timezone: string): boolean {
   return !Number.isNaN(tzOffset(timezone, new Date()));
 }
 
@@ -25,7 +25,7 @@ export async function listTimezones(pool: pg.Pool): Promise<string[]> {
 async function assertTimezone(pool: pg.Pool, timezone: string): Promise<void> {
   if (
     !(await listTimezones(pool)).includes(timezone) ||
-    !isKnownToNode(timezone)
+    !isNodeTimezone(timezone)
   ) {
     throw new ProblemError(
       'invalid_request',

@@ -1,6 +1,7 @@
 import type pg from 'pg';
+import {requireFound} from '../../../http/problem.ts';
 import type {Actor} from '../../auth/actor.ts';
-import {changeSettings, requireFound} from '../changeSettings.ts';
+import {changeSettings} from '../changeSettings.ts';
 import {replaceTicketTypeLinks} from '../ticketTypes/linkQueries.ts';
 import {assertTicketTypesInEvent} from '../ticketTypes/ticketTypes.ts';
 import {deleteGuest, insertGuest, updateGuest} from './queries.ts';

@@ -1,5 +1,5 @@
 import type {Context} from '../../../context.ts';
-import {ProblemError} from '../../../http/problem.ts';
+import {ProblemError, requireFound} from '../../../http/problem.ts';
 import {
   decryptCredentials,
   encryptCredentials,
@@ -10,11 +10,8 @@ import {
   type PaymentProcessor,
 } from '../../../processors/paymentProcessor.ts';
 import type {Actor} from '../../auth/actor.ts';
-import {
-  changeSettings,
-  rejectIfReferenced,
-  requireFound,
-} from '../changeSettings.ts';
+import {changeSettings} from '../changeSettings.ts';
+import {rejectIfReferenced} from '../rejectIfReferenced.ts';
 import {
   deleteAccount,
   findAccount,

@@ -1,13 +1,10 @@
 import type pg from 'pg';
 import {isConstraintViolation} from '../../../db/query.ts';
-import {ProblemError} from '../../../http/problem.ts';
+import {ProblemError, requireFound} from '../../../http/problem.ts';
 import type {Actor} from '../../auth/actor.ts';
-import {
-  changeSettings,
-  rejectIfReferenced,
-  requireFound,
-} from '../changeSettings.ts';
+import {changeSettings} from '../changeSettings.ts';
 import {parseLocalTime} from '../localTime.ts';
+import {rejectIfReferenced} from '../rejectIfReferenced.ts';
 import {
   deletePromoCode,
   insertPromoCode,

@@ -1,7 +1,7 @@
 import type pg from 'pg';
-import {ProblemError} from '../../../http/problem.ts';
+import {ProblemError, requireFound} from '../../../http/problem.ts';
 import type {Actor} from '../../auth/actor.ts';
-import {changeSettings, requireFound} from '../changeSettings.ts';
+import {changeSettings} from '../changeSettings.ts';
 import {parseLocalTime} from '../localTime.ts';
 import {replaceTicketTypeLinks} from '../ticketTypes/linkQueries.ts';
 import {assertTicketTypesInEvent} from '../ticketTypes/ticketTypes.ts';

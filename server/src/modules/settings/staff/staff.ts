@@ -1,11 +1,11 @@
 import type pg from 'pg';
 import type {Transaction} from '../../../db/query.ts';
-import {ProblemError} from '../../../http/problem.ts';
+import {ProblemError, requireFound} from '../../../http/problem.ts';
 import {consumeAttempt, type RateLimit} from '../../../http/rateLimit.ts';
 import {enqueueJob} from '../../../jobs/enqueueJob.ts';
 import type {Actor} from '../../auth/actor.ts';
 import type {Role} from '../../auth/permissions.ts';
-import {changeSettings, requireFound} from '../changeSettings.ts';
+import {changeSettings} from '../changeSettings.ts';
 import {
   deleteMembership,
   ensureUser,

@@ -1,13 +1,10 @@
 import type pg from 'pg';
 import {isConstraintViolation, type Transaction} from '../../../db/query.ts';
-import {ProblemError} from '../../../http/problem.ts';
+import {ProblemError, requireFound} from '../../../http/problem.ts';
 import type {Actor} from '../../auth/actor.ts';
-import {
-  changeSettings,
-  rejectIfReferenced,
-  requireFound,
-} from '../changeSettings.ts';
+import {changeSettings} from '../changeSettings.ts';
 import {lockEvent} from '../events/queries.ts';
+import {rejectIfReferenced} from '../rejectIfReferenced.ts';
 import {
   countTicketTypes,
   deleteTicketType,

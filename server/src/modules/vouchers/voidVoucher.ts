@@ -2,8 +2,8 @@ import type pg from 'pg';
 import {runIdempotently, type IdempotencyKey} from '../../http/idempotency.ts';
 import {insertAuditEntry} from '../audit/auditEntries.ts';
 import type {Actor} from '../auth/actor.ts';
-import {insertVoucherEntry} from '../vouchers/queries.ts';
-import {lockSpendableVoucher} from '../vouchers/vouchers.ts';
+import {insertVoucherEntry} from './queries.ts';
+import {lockSpendableVoucher} from './vouchers.ts';
 
 /** Writes off the remaining balance. The voucher can never be spent again. */
 export async function voidVoucher(

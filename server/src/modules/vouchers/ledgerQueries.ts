@@ -4,7 +4,7 @@ import type {
   IssuedVoucher,
   VoucherBalance,
   VoucherListQuery,
-} from './schemas.ts';
+} from './ledgerSchemas.ts';
 
 const SELECT_VOUCHERS = `SELECT id, right(code, 4) AS code_last4, status, balance_cents, created_at,
     (
