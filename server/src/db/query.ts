@@ -4,6 +4,7 @@ import pg from 'pg';
 export type Transaction = pg.PoolClient;
 export type Database = pg.Pool | Transaction;
 
+/** Caches by statement text and by column name. */
 const statementNames = new Map<string, string>();
 const propertyNames = new Map<string, string>();
 

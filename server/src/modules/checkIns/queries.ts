@@ -24,6 +24,10 @@ const SELECT_CHECK_IN = `
 /**
  * Locks the ticket, records the scan, admits the ticket and writes the audit
  * entry in one statement. Returns undefined, changing nothing, for a known `scanId`.
+ *
+ * `ticket` searches the whole organization and prefers this event's match, because
+ * an imported barcode can exist in several events. `(SELECT)` is a single empty row,
+ * so a scan is recorded even when `ticket` has none.
  */
 export function insertScan(
   db: Database,

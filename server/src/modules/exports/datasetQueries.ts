@@ -7,7 +7,7 @@ import type {ExportRequest} from './schemas.ts';
 
 export const BATCH_ROW_COUNT = 500;
 
-/** A row's sort key: two integers. */
+/** A row's sort key: its order's sequence number, then its number within that order. */
 export type ExportCursor = [number, number];
 
 export interface ExportRow {
@@ -28,7 +28,10 @@ function formatTime(column: string): string {
   return `to_char(${column} AT TIME ZONE $2, 'YYYY-MM-DD HH24:MI:SS')`;
 }
 
-/** Pages through the event's orders. `rowQuery` gives each order's rows, numbered by cursor_minor. */
+/**
+ * Pages through the event's orders. `rowQuery` gives each order's rows, numbered by
+ * cursor_minor. OFFSET 0 keeps it a lookup per order, so that a batch stops at its LIMIT.
+ */
 function buildOrderQuery(rowQuery: string): string {
   return `SELECT orders.sequence_number AS cursor_major, orders.number AS order_number,
       orders.channel, order_rows.*,
@@ -68,7 +71,7 @@ const ORDERS: Dataset = {
   query: buildOrderQuery(
     `SELECT 0 AS cursor_minor, status, ${formatTime('paid_at')} AS paid_at, created_by AS operator,
        customer_email, subtotal_cents, discount_cents, service_fee_cents, processing_fee_cents,
-       coalesce(pricing_policy->>'taxMode', 'none') AS tax_mode, tax_cents, total_cents, later.*,
+       coalesce(pricing_policy->>'taxMode', 'none') AS tax_mode, tax_cents, total_cents, adjustments.*,
        total_cents + exchange_collections_cents - refunds_cents - exchange_credits_cents AS net_cents,
        (SELECT code FROM promo_codes WHERE id = promo_code_id) AS promo_code,
        (SELECT count(*) FROM tickets WHERE order_id = orders.id AND status <> 'exchanged')
@@ -80,7 +83,7 @@ const ORDERS: Dataset = {
          coalesce(-sum(amount_cents) FILTER (WHERE kind = 'exchange_credit'), 0)
            AS exchange_credits_cents
        FROM (${buildAdjustmentsQuery('orders.id')}) AS movements
-     ) AS later
+     ) AS adjustments
      WHERE ${buildPeriodCondition('paid_at')}`,
   ),
 };

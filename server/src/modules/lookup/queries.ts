@@ -6,12 +6,17 @@ import type {OrderListItem, OrderSearch, TicketListItem} from './schemas.ts';
 // sequence number $3 if it is not null. The queries that read them keep that order
 // through LATERAL joins and have no ORDER BY, which would read every match before LIMIT.
 
+/** For an empty $2. PostgreSQL refuses a parameter that the statement does not mention. */
 const NEWEST_ORDERS = `
   SELECT * FROM orders
   WHERE event_id = $1 AND $2 = '' AND ($3::bigint IS NULL OR sequence_number <= $3)
   ORDER BY sequence_number DESC`;
 
-/** See migrations/0006_search.sql. OFFSET 0 leaves the search index as the only one that applies. */
+/**
+ * Searches one block of sequence numbers at a time, newest block first; see
+ * migrations/0006_search.sql. OFFSET 0 keeps the outer conditions out of the
+ * subquery, so that only the search index applies there.
+ */
 const MATCHING_ORDERS = `
   SELECT matches.*
   FROM generate_series(
@@ -28,7 +33,10 @@ const MATCHING_ORDERS = `
   ) AS matches
   WHERE event_id = $1 AND ($3::bigint IS NULL OR sequence_number <= $3)`;
 
-/** Newest first. An empty `query` matches every order. */
+/**
+ * Newest first. An empty `query` matches every order. An unpaid order has only
+ * order_items and an imported one only tickets, so ticket_count is the greater count.
+ */
 export async function searchOrders(
   db: Database,
   eventId: string,
@@ -57,7 +65,23 @@ export async function searchOrders(
   return createPage(rows, row => row.sequenceNumber);
 }
 
-/** A ticket matches by its order's search terms, except those of the other tickets' holders. */
+const HOLDER_TEXT = `concat_ws(' ', holder_name, holder_email)`;
+
+/**
+ * The order's search terms without those of its holders. The number and the
+ * customer's e-mail are added back, since a holder can share their words.
+ */
+const ORDER_ONLY_SEARCH_VECTOR = `
+  SELECT ts_delete(search_vector, tsvector_to_array(build_search_vector(string_agg(${HOLDER_TEXT}, ' '))))
+    || build_search_vector(concat_ws(' ', number, customer_email))
+  FROM tickets WHERE order_id = orders.id`;
+
+const TICKET_SEARCH_VECTOR = `(${ORDER_ONLY_SEARCH_VECTOR}) || build_search_vector(${HOLDER_TEXT})`;
+
+/**
+ * A ticket matches by its order's search terms and its own holder's. `cursor` is the
+ * previous page's last ticket: its order's sequence number and its position.
+ */
 export async function searchTickets(
   db: Database,
   eventId: string,
@@ -76,14 +100,7 @@ export async function searchTickets(
        SELECT * FROM tickets
        WHERE order_id = orders.id
          AND ($3::bigint IS NULL OR sequence_number < $3 OR position > $4)
-         AND (
-           (
-             SELECT ts_delete(search_vector, tsvector_to_array(build_search_vector(
-               string_agg(concat_ws(' ', holder_name, holder_email), ' ')
-             ))) || build_search_vector(concat_ws(' ', number, customer_email))
-             FROM tickets WHERE order_id = orders.id
-           ) || build_search_vector(concat_ws(' ', holder_name, holder_email))
-         ) @@ (SELECT build_search_query($2))
+         AND (${TICKET_SEARCH_VECTOR}) @@ (SELECT build_search_query($2))
        ORDER BY position
      ) AS tickets
      LIMIT $5`,

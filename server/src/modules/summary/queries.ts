@@ -57,7 +57,10 @@ export function listHourlySales(
   );
 }
 
-/** Every row also has the period's count over all ticket types. */
+/**
+ * Every row also has the period's count over all ticket types. unnest(ARRAY(...))
+ * looks up each sale's items by index, where a join could scan all order_items.
+ */
 export function listTopTicketTypes(
   db: Database,
   {eventId, start, end}: Period,
