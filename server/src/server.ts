@@ -48,7 +48,7 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-async function listen(app: FastifyInstance, {HOST, PORT}: Config) {
+async function startListening(app: FastifyInstance, {HOST, PORT}: Config) {
   await app.ready();
   try {
     return await app.listen({host: HOST, port: PORT});
@@ -71,7 +71,7 @@ export async function startServer(
   const app = await buildApp(context, {trustedProxies: config.TRUSTED_PROXIES});
   await extendApp?.(app);
   const worker = await startWorker(context);
-  const url = await listen(app, config);
+  const url = await startListening(app, config);
   return {
     url,
     async close() {

@@ -39,7 +39,7 @@ export async function consumeAttempt(
   }
 }
 
-/** Takes back a successful attempt, for limits that count failures only. */
+/** Subtracts a successful attempt from the count, for limits that count failures only. */
 export async function releaseAttempt(
   db: Database,
   limit: RateLimit,

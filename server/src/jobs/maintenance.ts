@@ -8,16 +8,13 @@ const JOB_LOCK_TIMEOUT_SECONDS = 120;
 const IDEMPOTENCY_KEY_RETENTION_DAYS = 30;
 
 /** Without this, the jobs of a killed instance stay locked for four hours. */
-export async function unlockAbandonedJobs(
-  db: Database,
-  timeoutSeconds = JOB_LOCK_TIMEOUT_SECONDS,
-): Promise<void> {
+async function unlockAbandonedJobs(db: Database): Promise<void> {
   await executeStatement(
     db,
     `SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
      FROM graphile_worker.jobs
      WHERE locked_at < now() - make_interval(secs => $1)`,
-    [timeoutSeconds],
+    [JOB_LOCK_TIMEOUT_SECONDS],
   );
 }
 

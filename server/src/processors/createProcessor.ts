@@ -5,8 +5,6 @@ import type {ProcessorEndpoints} from './processorEndpoints.ts';
 import {SquareProcessor} from './square/squareProcessor.ts';
 import {StripeProcessor} from './stripe/stripeProcessor.ts';
 
-export type {ProcessorEndpoints};
-
 export function createProcessor(
   credentials: ProcessorCredentials,
   endpoints: ProcessorEndpoints = {},

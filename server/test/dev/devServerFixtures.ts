@@ -28,10 +28,10 @@ export function useDevServer({shouldSeed}) {
     LOG_LEVEL: 'silent',
   };
   let server;
-  async function start() {
+  async function startServer() {
     server = await startDevServer(environment, {shouldSeed});
   }
-  beforeAll(start, 300_000);
+  beforeAll(startServer, 300_000);
   afterAll(() => server.close());
 
   /** `get` and `post` return the body of a 2xx response; `send` returns any response. */
@@ -63,7 +63,7 @@ export function useDevServer({shouldSeed}) {
     fetch: (path, options?) => fetch(server.url + path, options),
     async restart() {
       await server.close();
-      await start();
+      await startServer();
     },
   };
 }

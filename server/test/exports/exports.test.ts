@@ -22,12 +22,12 @@ async function createLink(office, request = {}, client = office.client) {
 
 const openLink = url => server.createClient().get(url);
 
-async function download(office, request) {
+async function downloadCsv(office, request) {
   return expectSuccess(openLink(await createLink(office, request)));
 }
 
 async function listRows(office, dataset, request = {}) {
-  const file = await download(office, {dataset, ...request});
+  const file = await downloadCsv(office, {dataset, ...request});
   return parse(file, {bom: true, columns: true});
 }
 
@@ -91,7 +91,7 @@ describe('a day with every kind of transaction', () => {
         'SELECT qr_token AS text FROM tickets UNION SELECT code FROM vouchers',
       );
 
-      const file = await download(office, {dataset});
+      const file = await downloadCsv(office, {dataset});
 
       expect(secrets.filter(({text}) => file.includes(text))).toEqual([]);
     },
@@ -109,7 +109,7 @@ describe('a day with every kind of transaction', () => {
 
 describe('in a spreadsheet', () => {
   test('starts with a byte order mark and ends rows with CRLF', async () => {
-    const file = await download(await createBoxOffice(server), {});
+    const file = await downloadCsv(await createBoxOffice(server), {});
 
     expect(file).toMatch(/^\uFEFFOrder number,.*,Net\r\n$/);
   });
@@ -137,7 +137,7 @@ describe('in a spreadsheet', () => {
   test('writes decimal commas with semicolons', async () => {
     const office = await importRows('W-1,Day Pass,,,45.5,B1');
 
-    const file = await download(office, {delimiter: 'semicolon'});
+    const file = await downloadCsv(office, {delimiter: 'semicolon'});
 
     const [row] = parse(file, {bom: true, columns: true, delimiter: ';'});
     expect(row.Total).toBe('45,50');

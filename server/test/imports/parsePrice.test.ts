@@ -4,7 +4,7 @@ import {
   parsePrice,
 } from '../../src/modules/imports/parsePrice.ts';
 
-function parse(text, decimalSeparator = 'auto', currency = 'USD') {
+function parseText(text, decimalSeparator = 'auto', currency = 'USD') {
   const currencyLabels = listCurrencyLabels(currency);
   return parsePrice(text, {decimalSeparator, currencyLabels});
 }
@@ -24,39 +24,39 @@ test.each([
   ['45 usd', 4500],
   ['Free', 0],
 ])('reads %s as %i cents', (text, cents) => {
-  expect(parse(text)).toEqual({cents});
+  expect(parseText(text)).toEqual({cents});
 });
 
 test.each(['1,234', '50.000'])('does not guess what %s means', text => {
-  expect(parse(text).error).toContain('two ways');
+  expect(parseText(text).error).toContain('two ways');
 });
 
 test.each([
   ['point', 5000],
   ['comma', 5_000_000],
 ])('reads 50.000 with a decimal %s as %i cents', (separator, cents) => {
-  expect(parse('50.000', separator)).toEqual({cents});
+  expect(parseText('50.000', separator)).toEqual({cents});
 });
 
 test.each(['-5', '(5.00)', '5-', '19.9999', '1,2,3', 'N/A', '$'])(
   'refuses %s',
   text => {
-    expect(parse(text).error).toContain('must be zero or more');
+    expect(parseText(text).error).toContain('must be zero or more');
   },
 );
 
 test('names scientific notation as the cause', () => {
-  expect(parse('1.28E+03').error).toContain('scientific notation');
+  expect(parseText('1.28E+03').error).toContain('scientific notation');
 });
 
 test('refuses another currency', () => {
-  expect(parse('45,00 €').error).toContain('not an amount in USD');
+  expect(parseText('45,00 €').error).toContain('not an amount in USD');
 });
 
 test("accepts the symbol of the organization's currency", () => {
-  expect(parse('45,00 €', 'auto', 'EUR')).toEqual({cents: 4500});
+  expect(parseText('45,00 €', 'auto', 'EUR')).toEqual({cents: 4500});
 });
 
 test('refuses an amount above the largest charge', () => {
-  expect(parse('1000000.00').error).toContain('too large');
+  expect(parseText('1000000.00').error).toContain('too large');
 });

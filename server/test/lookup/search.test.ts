@@ -4,18 +4,18 @@ import {useTestServer} from '../support/testServer.ts';
 
 const server = useTestServer();
 
-function search({client, eventId}, resource, parameters) {
+function sendSearch({client, eventId}, resource, parameters) {
   const query = new URLSearchParams(parameters);
   return expectSuccess(client.get(`/events/${eventId}/${resource}?${query}`));
 }
 
 async function listAllPages(office, resource, parameters) {
   const items = [];
-  let page = await search(office, resource, parameters);
+  let page = await sendSearch(office, resource, parameters);
   items.push(...page.items);
   while (page.nextCursor) {
     const cursor = page.nextCursor;
-    page = await search(office, resource, {...parameters, cursor});
+    page = await sendSearch(office, resource, {...parameters, cursor});
     items.push(...page.items);
   }
   return items;
@@ -36,7 +36,7 @@ beforeAll(async () => {
 
 describe('order search', () => {
   async function findNumbers(query, searchedOffice = office) {
-    const {items} = await search(searchedOffice, 'orders', {query});
+    const {items} = await sendSearch(searchedOffice, 'orders', {query});
     return items.map(order => order.number);
   }
 
@@ -105,7 +105,7 @@ describe('order search', () => {
 
 describe('ticket search', () => {
   async function findTicketIds(query) {
-    const {items} = await search(office, 'tickets', {query});
+    const {items} = await sendSearch(office, 'tickets', {query});
     return items.map(ticket => ticket.id);
   }
 

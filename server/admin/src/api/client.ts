@@ -6,8 +6,7 @@ import type {components, paths} from './generatedSchema.ts';
 
 export type Schemas = components['schemas'];
 
-/** For calls outside a query, such as downloads. */
-export const fetchClient = createFetchClient<paths>();
+const fetchClient = createFetchClient<paths>();
 
 fetchClient.use({
   onRequest({request}) {

@@ -1,7 +1,7 @@
 import {api} from '../api/client.ts';
 import {setSessionToken} from './sessionToken.ts';
 
-/** Forgets the token even when the server cannot be reached to revoke it. */
+/** Deletes the stored token even when the server cannot be reached to revoke it. */
 export function useSignOut(): () => void {
   const {mutate} = api.useMutation('post', '/auth/sign-out', {
     meta: {isReadOnly: true},

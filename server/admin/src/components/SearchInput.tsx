@@ -15,7 +15,7 @@ interface SearchInputProps {
 export function SearchInput({label, value = '', onSearch}: SearchInputProps) {
   // Null while the field is not being edited, so that it follows `value`.
   const [typedText, setTypedText] = useState<string | null>(null);
-  const searchLater = useDebouncedCallback(onSearch, DEBOUNCE_MS);
+  const debouncedSearch = useDebouncedCallback(onSearch, DEBOUNCE_MS);
 
   return (
     <TextInput
@@ -28,10 +28,10 @@ export function SearchInput({label, value = '', onSearch}: SearchInputProps) {
       value={typedText ?? value}
       onChange={({target}) => {
         setTypedText(target.value);
-        searchLater(target.value.trim());
+        debouncedSearch(target.value.trim());
       }}
       onBlur={() => {
-        searchLater.flush();
+        debouncedSearch.flush();
         setTypedText(null);
       }}
     />

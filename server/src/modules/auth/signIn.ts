@@ -18,7 +18,7 @@ const PASSWORD_FAILURE_LIMIT: RateLimit = {
 };
 
 /** Returns the user's id, or undefined when `password` is not accepted. */
-export async function verifyPassword(
+async function verifyPassword(
   db: Database,
   email: string,
   password: string,

@@ -58,7 +58,7 @@ export async function sendSignInCode(
   }
 }
 
-/** Uses up the code and returns its user's id, or undefined when `code` is not accepted. */
+/** Consumes the code and returns its user's id, or undefined when `code` is not accepted. */
 export async function redeemSignInCode(
   db: Database,
   email: string,

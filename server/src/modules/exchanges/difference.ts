@@ -30,12 +30,19 @@ export function calculateDifference({
   const newTotals = calculateTotals([newPriceCents], policy);
   const chargeCents = Math.max(newTotals.totalCents - oldTotals.totalCents, 0);
 
-  const fullCredit = Math.max(oldTotals.totalCents - newTotals.totalCents, 0);
-  const scaledCredit =
+  const fullCreditCents = Math.max(
+    oldTotals.totalCents - newTotals.totalCents,
+    0,
+  );
+  const scaledCreditCents =
     isDiscounted && allocatedTotalCents < oldTotals.totalCents
-      ? scaleAmount(fullCredit, allocatedTotalCents, oldTotals.totalCents)
-      : fullCredit;
-  const credit = Math.min(scaledCredit, allocatedTotalCents, refundableCents);
+      ? scaleAmount(fullCreditCents, allocatedTotalCents, oldTotals.totalCents)
+      : fullCreditCents;
+  const creditCents = Math.min(
+    scaledCreditCents,
+    allocatedTotalCents,
+    refundableCents,
+  );
 
   return {
     oldPriceCents,
@@ -45,9 +52,9 @@ export function calculateDifference({
     taxCents: newTotals.taxCents - oldTotals.taxCents,
     taxMode: policy.taxMode,
     taxRatePpm: policy.taxRatePpm,
-    discountAdjustmentCents: fullCredit - scaledCredit,
-    limitAdjustmentCents: scaledCredit - credit,
-    differenceCents: chargeCents - credit,
+    discountAdjustmentCents: fullCreditCents - scaledCreditCents,
+    limitAdjustmentCents: scaledCreditCents - creditCents,
+    differenceCents: chargeCents - creditCents,
   };
 }
 

@@ -75,8 +75,8 @@ export function assertRefundable(
 ): void {
   assertWithinLimit(amountCents, refundableCents);
   // Returning everything would invalidate a ticket whose exchange is being paid.
-  const isEverything = amountCents > 0 && amountCents === refundableCents;
-  if (isEverything && tickets.some(({hold}) => hold === 'exchange')) {
+  const isFullRefund = amountCents > 0 && amountCents === refundableCents;
+  if (isFullRefund && tickets.some(({hold}) => hold === 'exchange')) {
     throw new ProblemError(
       'exchange_pending',
       'The order cannot be refunded in full while an exchange is pending.',

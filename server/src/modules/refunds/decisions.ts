@@ -63,7 +63,7 @@ export function approveRefund(
   });
 }
 
-/** Denies a requested refund, or gives up on a failed one. */
+/** Denies a requested refund, or dismisses a failed one. */
 export function denyRefund(
   context: Context,
   decision: Decision,

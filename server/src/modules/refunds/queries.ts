@@ -114,7 +114,7 @@ export async function markTicketsRefunded(
   );
 }
 
-/** Takes off the approvers' list the failed refunds that `refundId` has made up for. */
+/** Clears `needs_decision` on the failed refunds whose tickets or whole amount `refundId` has refunded. */
 export async function dismissSupersededRefunds(
   transaction: Transaction,
   refundId: string,

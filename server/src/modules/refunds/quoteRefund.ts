@@ -66,7 +66,7 @@ function getScope(
   return ticketIds ? getTicketScope(balance, ticketIds) : getFullScope(balance);
 }
 
-/** Works out what `request` would refund, or throws the reason why it cannot. */
+/** Calculates what `request` would refund, or throws the reason why it cannot. */
 export async function quoteRefund(
   db: Database,
   role: Role,

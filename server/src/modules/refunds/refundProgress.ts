@@ -65,7 +65,7 @@ function deriveStatus(parts: RefundPart[]): RefundStatus {
   return parts.some(({status}) => status === 'failed') ? 'failed' : 'processed';
 }
 
-/** True once any money is on its way. A refund of free tickets has no parts. */
+/** True once a part is pending or succeeded. A refund of free tickets has no parts. */
 function hasAcceptedPart(parts: RefundPart[]): boolean {
   return (
     parts.length === 0 ||
@@ -93,7 +93,7 @@ async function invalidateTickets(
   );
 }
 
-/** Brings an approved refund, its tickets and its order in line with the refund's parts. */
+/** Updates the status of an approved refund, its tickets and its order from the refund's parts. */
 export async function applyRefundProgress(
   transaction: Transaction,
   order: LockedOrder,

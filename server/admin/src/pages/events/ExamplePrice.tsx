@@ -12,7 +12,7 @@ import {formatRate} from '../../utils/format.ts';
 import {validateAmount} from '../../utils/validators.ts';
 import {createEventInput, type EventFormValues} from './eventFormValues.ts';
 
-const TYPING_DELAY_MS = 200;
+const DEBOUNCE_MS = 200;
 
 function PriceLine({label, cents}: {label: string; cents: number}) {
   return (
@@ -57,9 +57,9 @@ function Breakdown({quote}: {quote: Schemas['Quote']}) {
 export function ExamplePrice({values}: {values: EventFormValues}) {
   const {organizationId} = useOrganization();
   const [typedCents, setTypedCents] = useState<number | null>(5000);
-  const [priceCents] = useDebouncedValue(typedCents, TYPING_DELAY_MS);
-  const [settledValues] = useDebouncedValue(values, TYPING_DELAY_MS);
-  const policy = createEventInput(settledValues);
+  const [priceCents] = useDebouncedValue(typedCents, DEBOUNCE_MS);
+  const [debouncedValues] = useDebouncedValue(values, DEBOUNCE_MS);
+  const policy = createEventInput(debouncedValues);
   const priceError = validateAmount(priceCents);
 
   const {data: quote, error} = api.useQuery(

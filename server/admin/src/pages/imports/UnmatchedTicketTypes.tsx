@@ -1,11 +1,11 @@
 import {Button, Group, Select} from '@mantine/core';
 import {useState} from 'react';
-import {api, type Schemas} from '../../api/client.ts';
+import type {Schemas} from '../../api/client.ts';
 import {ErrorAlert} from '../../components/ErrorAlert.tsx';
 import {PrimaryCell} from '../../components/PrimaryCell.tsx';
 import {Section} from '../../components/Section.tsx';
-import {useEvent} from '../../layout/scope.ts';
 import {formatCount} from '../../utils/format.ts';
+import {useTicketTypes} from '../ticketTypes/useTicketTypes.ts';
 import {usePreviewImport} from './usePreviewImport.ts';
 
 export function UnmatchedTicketTypes({
@@ -13,14 +13,9 @@ export function UnmatchedTicketTypes({
   mapping,
   summary,
 }: Schemas['Import']) {
-  const event = useEvent();
   const {previewImport, isPending, error} = usePreviewImport(id);
   const [choices, setChoices] = useState(new Map<string, string>());
-  const ticketTypes = api.useQuery(
-    'get',
-    '/events/{eventId}/settings/ticket-types',
-    {params: {path: {eventId: event.id}}},
-  );
+  const ticketTypes = useTicketTypes();
   const options = ticketTypes.data?.items.map(ticketType => ({
     value: ticketType.id,
     label: `${ticketType.name} (${ticketType.category})`,

@@ -18,9 +18,9 @@ async function assertIdentity(
   email: string,
   {currentPassword: password, signInCode}: PasswordChange,
 ): Promise<void> {
-  const hasProof = password !== undefined || signInCode !== undefined;
+  const hasCredential = password !== undefined || signInCode !== undefined;
   if (
-    !hasProof ||
+    !hasCredential ||
     !(await verifyCredentials(pool, {email, password, signInCode}))
   ) {
     const field = signInCode === undefined ? 'currentPassword' : 'signInCode';
