@@ -84,7 +84,7 @@ CREATE TABLE refund_parts (
   -- The processor's idempotency key derives from it.
   request_id uuid NOT NULL DEFAULT gen_random_uuid(),
   psp_ref text,
-  -- Set when the charge had not settled: the earliest time for the next request.
+  -- While psp_ref is null: the earliest time for the next request.
   resend_at timestamptz,
   failure_message text,
   succeeded_at timestamptz CHECK ((succeeded_at IS NOT NULL) = (status = 'succeeded'))

@@ -162,6 +162,14 @@ test('a partial refund of an unsettled PayPal charge is paid after settlement', 
   expect(office.listRefundedAmounts()).toEqual([5000]);
 });
 
+test('a refund without an answer is not resent while its request may still be running', async () => {
+  const {office} = await refundTicket('paypal', {fault: 'outage'});
+
+  await server.runJobs('reconcile_refund');
+
+  expect(office.listRefundedAmounts()).toEqual([0]);
+});
+
 test('a ticket scanned before the processor answers is refunded and shown as used', async () => {
   const {office, ticket, refund} = await refundTicket('stripe', {
     fault: 'outage',

@@ -52,21 +52,27 @@ export interface OpenCardPart {
   isFullRefund: boolean;
 }
 
-/** The parts of an approved refund that are due for a request to the processor. */
-export function listOpenCardParts(db: Database, refundId: string) {
+/**
+ * Returns the parts of an approved refund that are due for a request to the processor.
+ * A part that is still to be created there goes to one caller per `delaySeconds`.
+ */
+export function claimOpenCardParts(
+  db: Database,
+  refundId: string,
+  delaySeconds: number,
+) {
   return queryRows<OpenCardPart>(
     db,
-    `SELECT part.id, refund_id, request_id, part.psp_ref, payments.psp_account_ref,
+    `UPDATE refund_parts AS part
+     SET resend_at = CASE WHEN part.psp_ref IS NULL THEN now() + make_interval(secs => $2) END
+     FROM refunds, payments, events JOIN organizations ON organizations.id = org_id
+     WHERE refunds.id = refund_id AND payments.id = payment_id AND events.id = part.event_id
+       AND refund_id = $1 AND refunds.status = 'approved' AND part.status IN ('queued', 'pending')
+       AND (part.psp_ref IS NOT NULL OR resend_at IS NULL OR resend_at <= now())
+     RETURNING part.id, refund_id, request_id, part.psp_ref, payments.psp_account_ref,
        payments.psp_ref AS payment_psp_ref, part.amount_cents, currency,
-       part.amount_cents = payments.amount_cents AS is_full_refund
-     FROM refund_parts AS part
-     JOIN refunds ON refunds.id = refund_id
-     JOIN payments ON payments.id = payment_id
-     JOIN events ON events.id = part.event_id
-     JOIN organizations ON organizations.id = org_id
-     WHERE refund_id = $1 AND refunds.status = 'approved' AND part.status IN ('queued', 'pending')
-       AND (resend_at IS NULL OR resend_at <= now())`,
-    [refundId],
+       part.amount_cents = payments.amount_cents AS is_full_refund`,
+    [refundId, delaySeconds],
   );
 }
 

@@ -8,7 +8,7 @@ import {
   type RefundOutcome,
 } from '../../processors/paymentProcessor.ts';
 import {
-  listOpenCardParts,
+  claimOpenCardParts,
   postponePart,
   storePartResult,
   type OpenCardPart,
@@ -25,7 +25,10 @@ const RESPONSE_DEADLINE_MS = 10_000;
 
 const MAX_INTERVAL_SECONDS = 60 * 60;
 
-/** A request with the previous `request_id` has timed out before one with the new id is sent. */
+/**
+ * Longer than a call's timeout, so that a part's requests never overlap. Otherwise one
+ * could be told to wait for settlement, and change `request_id`, while the other pays.
+ */
 const RESEND_DELAY_SECONDS = 30;
 
 /** Commits the processor's answer together with all its effects. Repeating it changes nothing. */
@@ -85,7 +88,11 @@ async function synchronizeRefund(
   context: Context,
   refundId: string,
 ): Promise<void> {
-  const parts = await listOpenCardParts(context.pool, refundId);
+  const parts = await claimOpenCardParts(
+    context.pool,
+    refundId,
+    RESEND_DELAY_SECONDS,
+  );
   await Promise.all(parts.map(part => synchronizePart(context, part)));
 }
 
