@@ -7,6 +7,7 @@ import {
   sizes,
   spacing,
   useTheme,
+  withAlpha,
   type ColorName,
 } from '../styles';
 import {Icon, type IconName} from './Icon';
@@ -113,7 +114,8 @@ const useStyles = createStyles(({colors, tones, scheme}) => ({
     // The light `surfaceRaised` is indistinguishable from the screen's background.
     backgroundColor: scheme === 'light' ? colors.surface : colors.surfaceRaised,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor:
+      scheme === 'light' ? withAlpha(colors.text, 0.24) : colors.border,
   },
   danger: {
     backgroundColor: tones.danger.fill,

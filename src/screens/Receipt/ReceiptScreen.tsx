@@ -41,7 +41,6 @@ export function ReceiptScreen({
             variant="secondary"
             isDisabled={!order || isOffline}
             onPress={() => setIsDialogOpen(true)}
-            style={styles.emailButton}
           />
           <Button
             label={isNewSale ? 'New sale' : 'Done'}
@@ -75,6 +74,5 @@ export function ReceiptScreen({
 }
 
 const styles = StyleSheet.create({
-  emailButton: {flexShrink: 1},
   closeButton: {flexGrow: 1, flexShrink: 1},
 });
