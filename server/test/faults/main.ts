@@ -5,6 +5,7 @@ import {exitOnStartupError, StartupError} from '../../src/startupError.ts';
 import {Device} from './device.ts';
 import {drainJobs, retryLateChargeRefunds} from './drain.ts';
 import {runLoad} from './load.ts';
+import {listOperationDefects} from './operations.ts';
 import {printLoad, printRecords, printViolations} from './report.ts';
 import {findRunViolations} from './runInvariants.ts';
 import {createSystem} from './system.ts';
@@ -28,7 +29,7 @@ function parseOptions() {
   return options;
 }
 
-async function listProcessViolations(system, observations) {
+async function listProcessViolations(system, observations, {operations}) {
   const rowsByInvariant = {
     'no instance exits by itself': system.instances.flatMap(
       instance => instance.unexpectedExits,
@@ -37,6 +38,8 @@ async function listProcessViolations(system, observations) {
       await system.listLoggedDefects(),
     'a response never shows a half-applied payment':
       observations.inconsistentResponses,
+    'each kind of operation succeeds, and none is refused as malformed or unauthorized':
+      listOperationDefects(operations),
   };
   return Object.entries(rowsByInvariant)
     .filter(([, rows]) => rows.length > 0)
@@ -88,7 +91,7 @@ async function runFaultTest(system, {seed, operations, faults}) {
   await pool.query('ANALYZE');
   return [
     ...(await findRunViolations(pool, records)),
-    ...(await listProcessViolations(system, observations)),
+    ...(await listProcessViolations(system, observations, load)),
   ];
 }
 

@@ -76,6 +76,9 @@ async function postRefunding(device, path, body?) {
     device.event.merchant.configureNext({refundOutcome});
   }
   const result = await device.post(path, body);
+  if (result.status === 'processed') {
+    device.observations.outcomes.push({id: result.id, status: 'paid'});
+  }
   const {voucherCode} = result.credit ?? result;
   if (voucherCode) {
     device.voucherCodes.push(voucherCode);
@@ -166,6 +169,32 @@ function chooseOperationName({event, role, random}) {
     {value: 'exchange', weight: 14},
     ...(role === 'supervisor' ? [{value: 'refund_decision', weight: 15}] : []),
   ]);
+}
+
+const SUCCESSFUL_OUTCOMES = ['paid', 'valid', 'processed', 'completed'];
+
+/** A device that behaves like the app never causes these refusals. */
+const DEFECT_CODES = [
+  'invalid_request',
+  'unauthenticated',
+  'not_permitted',
+  'not_found',
+  'idempotency_key_reused',
+];
+
+/** Without this check, a server that refused everything would keep every invariant. */
+export function listOperationDefects(operations) {
+  const namesWithoutSuccess = Object.keys(OPERATIONS).filter(
+    expectedName =>
+      !operations.some(
+        ({name, outcome}) =>
+          name === expectedName && SUCCESSFUL_OUTCOMES.includes(outcome),
+      ),
+  );
+  return [
+    ...namesWithoutSuccess.map(name => ({name, outcome: 'never succeeded'})),
+    ...operations.filter(({outcome}) => DEFECT_CODES.includes(outcome)),
+  ];
 }
 
 /** Runs one random operation. A refusal's code is its outcome. */

@@ -15,6 +15,22 @@ const IMPLIED_AUDIT_ENTRIES = `
   UNION ALL
   SELECT order_id, CASE status WHEN 'failed' THEN 'payment_failure' ELSE 'payment_success' END, id
   FROM payments WHERE psp IS NOT NULL
+  UNION ALL
+  SELECT order_id, 'payment_confirmation', id FROM payments
+  WHERE method = 'manual_card' AND send_count > 0
+  UNION ALL
+  SELECT order_id, 'payment_cancellation', id FROM payments WHERE cancel_reason = 'cancelled'
+  UNION ALL
+  SELECT order_id, 'checkin', id FROM tickets
+  WHERE checked_in_at IS NOT NULL
+    AND NOT EXISTS (SELECT FROM exchanges WHERE new_ticket_id = tickets.id)
+  UNION ALL
+  SELECT order_id, 'refund_retry', refund_id FROM refund_parts JOIN refunds ON refunds.id = refund_id
+  WHERE refund_parts.status = 'cancelled' AND refunds.status <> 'denied'
+  UNION ALL
+  SELECT order_id, 'refund_approval', id FROM refunds
+  WHERE approved_by IS NOT NULL
+    AND NOT EXISTS (SELECT FROM refund_parts WHERE refund_id = refunds.id AND status = 'cancelled')
   UNION ALL SELECT order_id, 'late_charge', id FROM payments WHERE late_charge_at IS NOT NULL
   UNION ALL SELECT order_id, 'refund_request', id FROM refunds WHERE kind = 'refund'
   UNION ALL SELECT order_id, 'refund_denial', id FROM refunds WHERE status = 'denied'
@@ -49,9 +65,16 @@ const RUN_INVARIANTS = {
     input: 'promoUseCount',
     text: `
       SELECT id, uses_left FROM promo_codes
-      WHERE uses_left <> $1::int - (
+      WHERE uses_left + use_count <> $1::int OR use_count <> (
         SELECT count(*) FROM orders WHERE promo_code_id = promo_codes.id AND paid_at IS NOT NULL
       )`,
+  },
+
+  'no ticket type, promo code or voucher is overdrawn': {
+    text: `
+      SELECT id FROM ticket_types WHERE sold > stock
+      UNION ALL SELECT id FROM promo_codes WHERE uses_left < 0
+      UNION ALL SELECT id FROM vouchers WHERE balance_cents < 0`,
   },
 
   'the outcome that a device showed is final': {
@@ -63,7 +86,9 @@ const RUN_INVARIANTS = {
         SELECT id, paid_at IS NOT NULL AS is_paid FROM orders
         UNION ALL
         SELECT id, status = 'completed' FROM exchanges
-      ) AS payable USING (id)
+        UNION ALL
+        SELECT id, status = 'processed' FROM refunds
+      ) AS stored USING (id)
       WHERE is_paid IS DISTINCT FROM (outcome.status = 'paid')`,
   },
 

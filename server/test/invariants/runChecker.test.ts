@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {beforeAll, expect, test} from 'vitest';
+import {listOperationDefects} from '../faults/operations.ts';
 import {findRunViolations} from '../faults/runInvariants.ts';
 import {addAfterSaleSteps} from '../support/afterSale.ts';
 import {createBoxOffice} from '../support/boxOffice.ts';
@@ -118,4 +119,19 @@ test.each([
   expect(await listViolatedInvariants({}, statement)).toContain(
     expectedInvariant,
   );
+});
+
+test('a kind of operation that was always refused is a defect', () => {
+  const operations = [{name: 'refund', outcome: 'refund_limit_exceeded'}];
+
+  expect(listOperationDefects(operations)).toContainEqual({
+    name: 'refund',
+    outcome: 'never succeeded',
+  });
+});
+
+test('an operation refused as malformed is a defect', () => {
+  const operation = {name: 'scan', outcome: 'invalid_request'};
+
+  expect(listOperationDefects([operation])).toContain(operation);
 });
