@@ -59,10 +59,11 @@ function NumericInput({
 
 /** `value` is in cents. */
 export function MoneyInput(props: NumericInputProps) {
-  const {currency} = useOrganization();
+  const symbol = getCurrencySymbol(useOrganization().currency);
   return (
     <NumericInput
-      leftSection={getCurrencySymbol(currency)}
+      leftSection={symbol}
+      leftSectionWidth={`calc(${symbol.length}ch + 24px)`}
       leftSectionPointerEvents="none"
       leftSectionProps={{style: {fontSize: 'var(--mantine-font-size-sm)'}}}
       parseText={parseCents}

@@ -91,6 +91,7 @@ function ImportSteps({state}: {state: Import}) {
       <Stepper
         size="xs"
         maw={640}
+        style={{'--stepper-outline-color': 'var(--foyer-border)'}}
         allowNextStepsSelect={false}
         active={isEditingColumns ? 1 : STEP_INDEXES[state.status]}>
         {['Upload', 'Columns', 'Preview', 'Import'].map(label => (

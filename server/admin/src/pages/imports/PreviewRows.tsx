@@ -12,7 +12,7 @@ type Row = Schemas['ImportRow'];
 function renderResult({error, isAlreadyImported}: Row) {
   if (error) {
     return (
-      <Text size="xs" c="danger" w={320} style={{whiteSpace: 'pre-line'}}>
+      <Text size="xs" c="danger" w={240} style={{whiteSpace: 'pre-line'}}>
         {error}
       </Text>
     );
@@ -32,16 +32,18 @@ const COLUMNS: Column<Row>[] = [
       <PrimaryCell title={row.orderNumber} caption={row.barcode} />
     ),
   },
-  {header: 'Ticket type', render: row => row.ticketTypeName},
+  {
+    header: 'Ticket and price',
+    render: ({ticketTypeName, priceCents}) => (
+      <PrimaryCell
+        title={ticketTypeName}
+        caption={priceCents !== null && <Money cents={priceCents} />}
+      />
+    ),
+  },
   {
     header: 'Holder',
     render: row => <PrimaryCell title={row.holderName} caption={row.email} />,
-  },
-  {
-    header: 'Price',
-    align: 'right',
-    render: ({priceCents}) =>
-      priceCents !== null && <Money cents={priceCents} />,
   },
   {header: 'Result', width: 1, render: renderResult},
 ];
@@ -80,7 +82,7 @@ export function PreviewRows({importId, hasErrors}: PreviewRowsProps) {
         label="Rows"
         query={query}
         columns={COLUMNS}
-        minWidth={900}
+        minWidth={760}
         getRowKey={row => row.rowNumber}
         empty={null}
       />
