@@ -5,6 +5,7 @@ module.exports = {
   apiImport: 'baseApi',
   outputFile: './src/api/generatedApi.ts',
   exportName: 'generatedApi',
+  prettierConfigFile: './.prettierrc.json',
   useUnknown: true,
   encodePathParams: true,
   filterEndpoints: (_name, {operation}) => !operation.tags?.includes('console'),

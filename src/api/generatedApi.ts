@@ -1,51 +1,51 @@
-import { baseApi as api } from "./baseApi";
+import {baseApi as api} from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
-  endpoints: (build) => ({
+  endpoints: build => ({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
-      query: () => ({ url: `/health` }),
+      query: () => ({url: `/health`}),
     }),
     getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
-      query: () => ({ url: `/ready` }),
+      query: () => ({url: `/ready`}),
     }),
     requestSignInCode: build.mutation<
       RequestSignInCodeApiResponse,
       RequestSignInCodeApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/sign-in-codes`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.body,
       }),
     }),
     signIn: build.mutation<SignInApiResponse, SignInApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/sign-in`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.signInRequest,
       }),
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-      query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+      query: () => ({url: `/auth/sign-out`, method: 'POST'}),
     }),
     getCurrentUser: build.query<
       GetCurrentUserApiResponse,
       GetCurrentUserApiArg
     >({
-      query: () => ({ url: `/auth/user` }),
+      query: () => ({url: `/auth/user`}),
     }),
     listMemberships: build.query<
       ListMembershipsApiResponse,
       ListMembershipsApiArg
     >({
-      query: () => ({ url: `/memberships` }),
+      query: () => ({url: `/memberships`}),
     }),
     listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/organizations/${encodeURIComponent(String(queryArg.organizationId))}/events`,
       }),
     }),
     getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
       }),
     }),
@@ -53,39 +53,39 @@ const injectedRtkApi = api.injectEndpoints({
       ListTicketTypesApiResponse,
       ListTicketTypesApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/ticket-types`,
       }),
     }),
     listGuests: build.query<ListGuestsApiResponse, ListGuestsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/guests`,
       }),
     }),
     listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/sessions`,
       }),
     }),
     getQuote: build.query<GetQuoteApiResponse, GetQuoteApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/quotes`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.quoteRequest,
       }),
     }),
     createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/orders`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.orderRequest,
         headers: {
-          "idempotency-key": queryArg["idempotency-key"],
+          'idempotency-key': queryArg['idempotency-key'],
         },
       }),
     }),
     searchOrders: build.query<SearchOrdersApiResponse, SearchOrdersApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/orders`,
         params: {
           query: queryArg.query,
@@ -96,7 +96,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}`,
       }),
     }),
@@ -104,16 +104,16 @@ const injectedRtkApi = api.injectEndpoints({
       ListOrderHistoryApiResponse,
       ListOrderHistoryApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/history`,
       }),
     }),
     cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/cancel`,
-        method: "POST",
+        method: 'POST',
         headers: {
-          "idempotency-key": queryArg["idempotency-key"],
+          'idempotency-key': queryArg['idempotency-key'],
         },
       }),
     }),
@@ -121,9 +121,9 @@ const injectedRtkApi = api.injectEndpoints({
       SendReceiptEmailApiResponse,
       SendReceiptEmailApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/receipt-emails`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.emailRequest,
       }),
     }),
@@ -131,21 +131,21 @@ const injectedRtkApi = api.injectEndpoints({
       SendWaiverEmailApiResponse,
       SendWaiverEmailApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/tickets/${encodeURIComponent(String(queryArg.ticketId))}/waiver-emails`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.emailRequest,
       }),
     }),
     listReaders: build.query<ListReadersApiResponse, ListReadersApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/readers`,
       }),
     }),
     selectReader: build.mutation<SelectReaderApiResponse, SelectReaderApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/selected-reader`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.body,
       }),
     }),
@@ -153,12 +153,12 @@ const injectedRtkApi = api.injectEndpoints({
       CreatePaymentIntentApiResponse,
       CreatePaymentIntentApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/payment-intents`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.paymentIntentRequest,
         headers: {
-          "idempotency-key": queryArg["idempotency-key"],
+          'idempotency-key': queryArg['idempotency-key'],
         },
       }),
     }),
@@ -166,7 +166,7 @@ const injectedRtkApi = api.injectEndpoints({
       GetPaymentIntentApiResponse,
       GetPaymentIntentApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/payment-intents/${encodeURIComponent(String(queryArg.paymentId))}`,
       }),
     }),
@@ -174,12 +174,12 @@ const injectedRtkApi = api.injectEndpoints({
       ConfirmPaymentIntentApiResponse,
       ConfirmPaymentIntentApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/payment-intents/${encodeURIComponent(String(queryArg.paymentId))}/confirm`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.confirmationRequest,
         headers: {
-          "idempotency-key": queryArg["idempotency-key"],
+          'idempotency-key': queryArg['idempotency-key'],
         },
       }),
     }),
@@ -187,11 +187,11 @@ const injectedRtkApi = api.injectEndpoints({
       CancelPaymentIntentApiResponse,
       CancelPaymentIntentApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/payment-intents/${encodeURIComponent(String(queryArg.paymentId))}/cancel`,
-        method: "POST",
+        method: 'POST',
         headers: {
-          "idempotency-key": queryArg["idempotency-key"],
+          'idempotency-key': queryArg['idempotency-key'],
         },
       }),
     }),
@@ -199,9 +199,9 @@ const injectedRtkApi = api.injectEndpoints({
       CheckInTicketApiResponse,
       CheckInTicketApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/check-ins`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.checkInRequest,
       }),
     }),
@@ -209,18 +209,18 @@ const injectedRtkApi = api.injectEndpoints({
       GetCheckInCountsApiResponse,
       GetCheckInCountsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/check-in-counts`,
       }),
     }),
     undoCheckIn: build.mutation<UndoCheckInApiResponse, UndoCheckInApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/tickets/${encodeURIComponent(String(queryArg.ticketId))}/check-in`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     searchTickets: build.query<SearchTicketsApiResponse, SearchTicketsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/tickets`,
         params: {
           query: queryArg.query,
@@ -229,7 +229,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getVoucher: build.query<GetVoucherApiResponse, GetVoucherApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/organizations/${encodeURIComponent(String(queryArg.organizationId))}/vouchers`,
         params: {
           code: queryArg.code,
@@ -241,17 +241,17 @@ const injectedRtkApi = api.injectEndpoints({
       GetOrderRefundsApiResponse,
       GetOrderRefundsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/refunds`,
       }),
     }),
     createRefund: build.mutation<CreateRefundApiResponse, CreateRefundApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/refunds`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.refundRequest,
         headers: {
-          "idempotency-key": queryArg["idempotency-key"],
+          'idempotency-key': queryArg['idempotency-key'],
         },
       }),
     }),
@@ -259,14 +259,14 @@ const injectedRtkApi = api.injectEndpoints({
       GetRefundQuoteApiResponse,
       GetRefundQuoteApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/refund-quotes`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.refundQuoteRequest,
       }),
     }),
     getRefund: build.query<GetRefundApiResponse, GetRefundApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/refunds/${encodeURIComponent(String(queryArg.refundId))}`,
       }),
     }),
@@ -274,14 +274,14 @@ const injectedRtkApi = api.injectEndpoints({
       SendVoucherEmailApiResponse,
       SendVoucherEmailApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/refunds/${encodeURIComponent(String(queryArg.refundId))}/voucher-emails`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.emailRequest,
       }),
     }),
     listRefunds: build.query<ListRefundsApiResponse, ListRefundsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/refunds`,
         params: {
           status: queryArg.status,
@@ -293,7 +293,7 @@ const injectedRtkApi = api.injectEndpoints({
       GetApprovalCountApiResponse,
       GetApprovalCountApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/approval-count`,
       }),
     }),
@@ -301,31 +301,31 @@ const injectedRtkApi = api.injectEndpoints({
       ApproveRefundApiResponse,
       ApproveRefundApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/refunds/${encodeURIComponent(String(queryArg.refundId))}/approve`,
-        method: "POST",
+        method: 'POST',
         headers: {
-          "idempotency-key": queryArg["idempotency-key"],
+          'idempotency-key': queryArg['idempotency-key'],
         },
       }),
     }),
     denyRefund: build.mutation<DenyRefundApiResponse, DenyRefundApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/refunds/${encodeURIComponent(String(queryArg.refundId))}/deny`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.denialRequest,
         headers: {
-          "idempotency-key": queryArg["idempotency-key"],
+          'idempotency-key': queryArg['idempotency-key'],
         },
       }),
     }),
     retryRefund: build.mutation<RetryRefundApiResponse, RetryRefundApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/refunds/${encodeURIComponent(String(queryArg.refundId))}/retry`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.refundRetryRequest,
         headers: {
-          "idempotency-key": queryArg["idempotency-key"],
+          'idempotency-key': queryArg['idempotency-key'],
         },
       }),
     }),
@@ -333,9 +333,9 @@ const injectedRtkApi = api.injectEndpoints({
       GetExchangeQuoteApiResponse,
       GetExchangeQuoteApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/tickets/${encodeURIComponent(String(queryArg.ticketId))}/exchange-quotes`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.exchangeQuoteRequest,
       }),
     }),
@@ -343,12 +343,12 @@ const injectedRtkApi = api.injectEndpoints({
       CreateExchangeApiResponse,
       CreateExchangeApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/tickets/${encodeURIComponent(String(queryArg.ticketId))}/exchanges`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.exchangeRequest,
         headers: {
-          "idempotency-key": queryArg["idempotency-key"],
+          'idempotency-key': queryArg['idempotency-key'],
         },
       }),
     }),
@@ -356,12 +356,12 @@ const injectedRtkApi = api.injectEndpoints({
       ListOrderExchangesApiResponse,
       ListOrderExchangesApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/exchanges`,
       }),
     }),
     getExchange: build.query<GetExchangeApiResponse, GetExchangeApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/exchanges/${encodeURIComponent(String(queryArg.exchangeId))}`,
       }),
     }),
@@ -369,23 +369,23 @@ const injectedRtkApi = api.injectEndpoints({
       CancelExchangeApiResponse,
       CancelExchangeApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/exchanges/${encodeURIComponent(String(queryArg.exchangeId))}/cancel`,
-        method: "POST",
+        method: 'POST',
         headers: {
-          "idempotency-key": queryArg["idempotency-key"],
+          'idempotency-key': queryArg['idempotency-key'],
         },
       }),
     }),
     getSummary: build.query<GetSummaryApiResponse, GetSummaryApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/summary`,
       }),
     }),
   }),
   overrideExisting: false,
 });
-export { injectedRtkApi as generatedApi };
+export {injectedRtkApi as generatedApi};
 export type GetHealthApiResponse = /** status 200 Default Response */ Health;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse = /** status 200 Default Response */ Health;
@@ -451,7 +451,7 @@ export type GetQuoteApiArg = {
 export type CreateOrderApiResponse = /** status 201 Default Response */ Order;
 export type CreateOrderApiArg = {
   eventId: string;
-  "idempotency-key": string;
+  'idempotency-key': string;
   orderRequest: OrderRequest;
 };
 export type SearchOrdersApiResponse = /** status 200 Default Response */ {
@@ -479,7 +479,7 @@ export type ListOrderHistoryApiArg = {
 export type CancelOrderApiResponse = /** status 200 Default Response */ Order;
 export type CancelOrderApiArg = {
   orderId: string;
-  "idempotency-key": string;
+  'idempotency-key': string;
 };
 export type SendReceiptEmailApiResponse =
   /** status 200 Default Response */ QueuedEmail;
@@ -511,7 +511,7 @@ export type CreatePaymentIntentApiResponse =
   /** status 201 Default Response */ PaymentIntent;
 export type CreatePaymentIntentApiArg = {
   orderId: string;
-  "idempotency-key": string;
+  'idempotency-key': string;
   paymentIntentRequest: PaymentIntentRequest;
 };
 export type GetPaymentIntentApiResponse =
@@ -523,14 +523,14 @@ export type ConfirmPaymentIntentApiResponse =
   /** status 200 Default Response */ PaymentIntent;
 export type ConfirmPaymentIntentApiArg = {
   paymentId: string;
-  "idempotency-key": string;
+  'idempotency-key': string;
   confirmationRequest: ConfirmationRequest;
 };
 export type CancelPaymentIntentApiResponse =
   /** status 200 Default Response */ PaymentIntent;
 export type CancelPaymentIntentApiArg = {
   paymentId: string;
-  "idempotency-key": string;
+  'idempotency-key': string;
 };
 export type CheckInTicketApiResponse =
   /** status 200 Default Response */ CheckIn;
@@ -570,7 +570,7 @@ export type GetOrderRefundsApiArg = {
 export type CreateRefundApiResponse = /** status 201 Default Response */ Refund;
 export type CreateRefundApiArg = {
   orderId: string;
-  "idempotency-key": string;
+  'idempotency-key': string;
   refundRequest: RefundRequest;
 };
 export type GetRefundQuoteApiResponse =
@@ -607,18 +607,18 @@ export type ApproveRefundApiResponse =
   /** status 200 Default Response */ Refund;
 export type ApproveRefundApiArg = {
   refundId: string;
-  "idempotency-key": string;
+  'idempotency-key': string;
 };
 export type DenyRefundApiResponse = /** status 200 Default Response */ Refund;
 export type DenyRefundApiArg = {
   refundId: string;
-  "idempotency-key": string;
+  'idempotency-key': string;
   denialRequest: DenialRequest;
 };
 export type RetryRefundApiResponse = /** status 200 Default Response */ Refund;
 export type RetryRefundApiArg = {
   refundId: string;
-  "idempotency-key": string;
+  'idempotency-key': string;
   refundRetryRequest: RefundRetryRequest;
 };
 export type GetExchangeQuoteApiResponse =
@@ -631,7 +631,7 @@ export type CreateExchangeApiResponse =
   /** status 201 Default Response */ Exchange;
 export type CreateExchangeApiArg = {
   ticketId: string;
-  "idempotency-key": string;
+  'idempotency-key': string;
   exchangeRequest: ExchangeRequest;
 };
 export type ListOrderExchangesApiResponse = /** status 200 Default Response */ {
@@ -650,71 +650,71 @@ export type CancelExchangeApiResponse =
   /** status 200 Default Response */ Exchange;
 export type CancelExchangeApiArg = {
   exchangeId: string;
-  "idempotency-key": string;
+  'idempotency-key': string;
 };
 export type GetSummaryApiResponse = /** status 200 Default Response */ Summary;
 export type GetSummaryApiArg = {
   eventId: string;
 };
 export type Health = {
-  status: "ok";
+  status: 'ok';
 };
 export type ProblemCode =
-  | "invalid_request"
-  | "unauthenticated"
-  | "sign_in_failed"
-  | "not_permitted"
-  | "organization_suspended"
-  | "not_found"
-  | "voucher_not_found"
-  | "event_archived"
-  | "exchange_pending"
-  | "import_locked"
-  | "import_not_valid"
-  | "insufficient_stock"
-  | "nothing_to_refund"
-  | "ticket_type_unavailable"
-  | "total_changed"
-  | "order_already_paid"
-  | "order_expired"
-  | "order_not_paid"
-  | "payment_in_progress"
-  | "payment_not_confirmable"
-  | "reader_busy"
-  | "refund_already_decided"
-  | "refund_limit_exceeded"
-  | "refund_pending"
-  | "ticket_not_checked_in"
-  | "ticket_not_valid"
-  | "voucher_depleted"
-  | "voucher_void"
-  | "import_too_large"
-  | "already_exists"
-  | "in_use"
-  | "last_full_admin"
-  | "stock_below_sold"
-  | "request_too_large"
-  | "unsupported_media_type"
-  | "amount_below_minimum"
-  | "amount_too_large"
-  | "email_required"
-  | "holder_required"
-  | "idempotency_key_reused"
-  | "import_file_invalid"
-  | "promo_expired"
-  | "promo_not_accepted"
-  | "promo_unknown"
-  | "promo_used_up"
-  | "reader_required"
-  | "waiver_not_required"
-  | "connection_failed"
-  | "nonexistent_time"
-  | "pairing_failed"
-  | "verification_failed"
-  | "too_many_attempts"
-  | "internal_error"
-  | "processor_unavailable"
-  | "service_unavailable";
+  | 'invalid_request'
+  | 'unauthenticated'
+  | 'sign_in_failed'
+  | 'not_permitted'
+  | 'organization_suspended'
+  | 'not_found'
+  | 'voucher_not_found'
+  | 'event_archived'
+  | 'exchange_pending'
+  | 'import_locked'
+  | 'import_not_valid'
+  | 'insufficient_stock'
+  | 'nothing_to_refund'
+  | 'ticket_type_unavailable'
+  | 'total_changed'
+  | 'order_already_paid'
+  | 'order_expired'
+  | 'order_not_paid'
+  | 'payment_in_progress'
+  | 'payment_not_confirmable'
+  | 'reader_busy'
+  | 'refund_already_decided'
+  | 'refund_limit_exceeded'
+  | 'refund_pending'
+  | 'ticket_not_checked_in'
+  | 'ticket_not_valid'
+  | 'voucher_depleted'
+  | 'voucher_void'
+  | 'import_too_large'
+  | 'already_exists'
+  | 'in_use'
+  | 'last_full_admin'
+  | 'stock_below_sold'
+  | 'request_too_large'
+  | 'unsupported_media_type'
+  | 'amount_below_minimum'
+  | 'amount_too_large'
+  | 'email_required'
+  | 'holder_required'
+  | 'idempotency_key_reused'
+  | 'import_file_invalid'
+  | 'promo_expired'
+  | 'promo_not_accepted'
+  | 'promo_unknown'
+  | 'promo_used_up'
+  | 'reader_required'
+  | 'waiver_not_required'
+  | 'connection_failed'
+  | 'nonexistent_time'
+  | 'pairing_failed'
+  | 'verification_failed'
+  | 'too_many_attempts'
+  | 'internal_error'
+  | 'processor_unavailable'
+  | 'service_unavailable';
 export type Problem = {
   title: string;
   status: number;
@@ -739,16 +739,16 @@ export type User = {
   email: string;
 };
 export type Role =
-  "ticket_taker" | "box_office" | "supervisor" | "operations" | "full_admin";
+  'ticket_taker' | 'box_office' | 'supervisor' | 'operations' | 'full_admin';
 export type Permission =
-  | "check_in"
-  | "sell"
-  | "request_refund"
-  | "exchange"
-  | "approve_refund"
-  | "undo_check_in"
-  | "view_reports"
-  | "manage_settings";
+  | 'check_in'
+  | 'sell'
+  | 'request_refund'
+  | 'exchange'
+  | 'approve_refund'
+  | 'undo_check_in'
+  | 'view_reports'
+  | 'manage_settings';
 export type Membership = {
   organizationId: string;
   organizationName: string;
@@ -761,7 +761,7 @@ export type EventListItem = {
   name: string;
   ticketTypeCount: number;
 };
-export type ProcessorName = "stripe" | "square" | "paypal";
+export type ProcessorName = 'stripe' | 'square' | 'paypal';
 export type Event = {
   id: string;
   name: string;
@@ -798,8 +798,8 @@ export type Session = {
   endsAt: string;
   ticketTypeIds: string[];
 };
-export type TaxMode = "none" | "inclusive" | "additive";
-export type PromoKind = "percent" | "fixed";
+export type TaxMode = 'none' | 'inclusive' | 'additive';
+export type PromoKind = 'percent' | 'fixed';
 export type AppliedPromo = {
   code: string;
   kind: PromoKind;
@@ -827,14 +827,14 @@ export type QuoteRequest = {
   promoCode?: string;
 };
 export type OrderStatus =
-  "pending" | "paid" | "partially_refunded" | "refunded" | "failed";
-export type OrderChannel = "box_office" | "online";
+  'pending' | 'paid' | 'partially_refunded' | 'refunded' | 'failed';
+export type OrderChannel = 'box_office' | 'online';
 export type OrderLine = {
   ticketTypeId: string;
   ticketTypeName: string;
   quantity: number;
 };
-export type TicketStatus = "valid" | "checked_in" | "refunded" | "exchanged";
+export type TicketStatus = 'valid' | 'checked_in' | 'refunded' | 'exchanged';
 export type Ticket = {
   id: string;
   ticketTypeId: string;
@@ -850,17 +850,17 @@ export type Ticket = {
   qrToken: string | null;
 };
 export type PaymentMethod =
-  "card_present" | "manual_card" | "voucher" | "external";
-export type PaymentStatus = "pending" | "succeeded" | "failed";
+  'card_present' | 'manual_card' | 'voucher' | 'external';
+export type PaymentStatus = 'pending' | 'succeeded' | 'failed';
 export type PaymentFailureCode =
-  | "declined"
-  | "cancelled"
-  | "timed_out"
-  | "reader_busy"
-  | "reader_offline"
-  | "reader_not_found"
-  | "processor_unavailable"
-  | "processor_rejected";
+  | 'declined'
+  | 'cancelled'
+  | 'timed_out'
+  | 'reader_busy'
+  | 'reader_offline'
+  | 'reader_not_found'
+  | 'processor_unavailable'
+  | 'processor_rejected';
 export type Payment = {
   id: string;
   exchangeId: string | null;
@@ -927,33 +927,33 @@ export type OrderListItem = {
   createdAt: string;
 };
 export type AuditAction =
-  | "order_creation"
-  | "order_cancellation"
-  | "order_expiry"
-  | "sale"
-  | "payment_intent"
-  | "payment_confirmation"
-  | "payment_cancellation"
-  | "payment_success"
-  | "payment_failure"
-  | "late_charge"
-  | "checkin"
-  | "checkin_undo"
-  | "refund_request"
-  | "refund_approval"
-  | "refund_denial"
-  | "refund_retry"
-  | "refund_pending"
-  | "refund"
-  | "refund_failure"
-  | "exchange_request"
-  | "exchange_cancellation"
-  | "exchange_expiry"
-  | "exchange"
-  | "email_request"
-  | "voucher_void"
-  | "settings_change"
-  | "import";
+  | 'order_creation'
+  | 'order_cancellation'
+  | 'order_expiry'
+  | 'sale'
+  | 'payment_intent'
+  | 'payment_confirmation'
+  | 'payment_cancellation'
+  | 'payment_success'
+  | 'payment_failure'
+  | 'late_charge'
+  | 'checkin'
+  | 'checkin_undo'
+  | 'refund_request'
+  | 'refund_approval'
+  | 'refund_denial'
+  | 'refund_retry'
+  | 'refund_pending'
+  | 'refund'
+  | 'refund_failure'
+  | 'exchange_request'
+  | 'exchange_cancellation'
+  | 'exchange_expiry'
+  | 'exchange'
+  | 'email_request'
+  | 'voucher_void'
+  | 'settings_change'
+  | 'import';
 export type HistoryEntry = {
   id: number;
   action: AuditAction;
@@ -971,14 +971,14 @@ export type QueuedEmail = {
 export type EmailRequest = {
   email?: string;
 };
-export type ReaderStatus = "online" | "offline" | "unknown";
+export type ReaderStatus = 'online' | 'offline' | 'unknown';
 export type Reader = {
   id: string;
   label: string;
   status: ReaderStatus;
   isSelected: boolean;
 };
-export type PayableStatus = "pending" | "paid" | "failed";
+export type PayableStatus = 'pending' | 'paid' | 'failed';
 export type Payable = {
   status: PayableStatus;
   amountDueCents: number;
@@ -1007,7 +1007,7 @@ export type PaymentIntent = {
   isProcessorUnreachable: boolean;
   payable: Payable;
 };
-export type CounterMethod = "card_present" | "manual_card" | "voucher";
+export type CounterMethod = 'card_present' | 'manual_card' | 'voucher';
 export type PaymentIntentRequest = {
   method: CounterMethod;
   readerId?: string;
@@ -1019,12 +1019,12 @@ export type ConfirmationRequest = {
   cardToken: string;
 };
 export type CheckInResult =
-  | "valid"
-  | "already_checked_in"
-  | "refunded"
-  | "exchanged"
-  | "wrong_event"
-  | "not_found";
+  | 'valid'
+  | 'already_checked_in'
+  | 'refunded'
+  | 'exchanged'
+  | 'wrong_event'
+  | 'not_found';
 export type ScannedTicket = {
   id: string;
   orderId: string;
@@ -1059,8 +1059,8 @@ export type TicketListItem = {
   status: TicketStatus;
   checkedInAt: string | null;
 };
-export type VoucherStatus = "active" | "depleted" | "void";
-export type VoucherEntryKind = "issue" | "redemption" | "release" | "void";
+export type VoucherStatus = 'active' | 'depleted' | 'void';
+export type VoucherEntryKind = 'issue' | 'redemption' | 'release' | 'void';
 export type VoucherEntry = {
   id: number;
   kind: VoucherEntryKind;
@@ -1079,7 +1079,7 @@ export type Voucher = {
   /** Newest first. */
   entries: VoucherEntry[];
 };
-export type RefundDestination = "card" | "voucher";
+export type RefundDestination = 'card' | 'voucher';
 export type RefundShare = {
   destination: RefundDestination;
   amountCents: number;
@@ -1087,14 +1087,14 @@ export type RefundShare = {
   cardBrand: string | null;
   cardLast4: string | null;
 };
-export type TicketHoldKind = "refund" | "exchange";
+export type TicketHoldKind = 'refund' | 'exchange';
 export type TicketHold = {
   ticketId: string;
   kind: TicketHoldKind;
 };
-export type RefundKind = "refund" | "exchange_credit" | "late_charge";
+export type RefundKind = 'refund' | 'exchange_credit' | 'late_charge';
 export type RefundStatus =
-  "requested" | "approved" | "denied" | "processed" | "failed";
+  'requested' | 'approved' | 'denied' | 'processed' | 'failed';
 export type RefundTicket = {
   id: string;
   ticketTypeName: string;
@@ -1102,7 +1102,7 @@ export type RefundTicket = {
   checkedInAt: string | null;
 };
 export type RefundPartStatus =
-  "queued" | "pending" | "succeeded" | "failed" | "cancelled";
+  'queued' | 'pending' | 'succeeded' | 'failed' | 'cancelled';
 export type RefundPart = {
   destination: RefundDestination;
   amountCents: number;
@@ -1178,7 +1178,7 @@ export type RefundRetryRequest = {
   destination: RefundDestination;
 };
 export type ExchangeSettlement =
-  "collected" | "credited_card" | "credited_voucher" | "none";
+  'collected' | 'credited_card' | 'credited_voucher' | 'none';
 export type ExchangeQuote = {
   oldPriceCents: number;
   newPriceCents: number;
@@ -1201,7 +1201,7 @@ export type ExchangeQuoteRequest = {
   ticketTypeId: string;
   destination?: RefundDestination;
 };
-export type ExchangeStatus = "pending" | "completed" | "failed";
+export type ExchangeStatus = 'pending' | 'completed' | 'failed';
 export type Exchange = {
   id: string;
   orderId: string;

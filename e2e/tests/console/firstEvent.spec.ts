@@ -128,13 +128,11 @@ test('an invited operator opens the event in the app', async () => {
 test('the Full Admin imports online tickets', async () => {
   await admin.getNavigationLink('Import').click();
 
-  await admin.page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'online.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(ONLINE_TICKETS),
-    });
+  await admin.page.locator('input[type=file]').setInputFiles({
+    name: 'online.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(ONLINE_TICKETS),
+  });
   await admin.getButton('Show preview').click();
   await admin.getButton('Import 2 tickets').click();
 
