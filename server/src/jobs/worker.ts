@@ -18,6 +18,9 @@ const LOCAL_QUEUE = {
   refetchDelay: {durationMs: 100},
 };
 
+/** A job that is enqueued during the refetch delay waits for the next poll. */
+const POLL_INTERVAL_MS = 250;
+
 const FIRST_FETCH_TIMEOUT_MS = 10_000;
 
 /**
@@ -33,6 +36,7 @@ export async function startWorker(context: Context): Promise<Runner> {
     taskList: createTaskList(context),
     crontab: '* * * * * run_maintenance ?max=1',
     concurrency: JOB_CONCURRENCY,
+    pollInterval: POLL_INTERVAL_MS,
     logger: createWorkerLogger(context.logger),
     noHandleSignals: true,
     preset: {worker: {localQueue: LOCAL_QUEUE}},
