@@ -31,8 +31,12 @@ export function ScheduleList({sessions, onSessionPress, onRefresh}: Props) {
   const refreshProps = usePullToRefresh(onRefresh);
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const rows = useMemo(() => buildScheduleRows(sessions), [sessions]);
-  const [initialIndex] = useState(() => findCurrentRowIndex(rows, nowMs));
-  const [selectedDate, setSelectedDate] = useState(rows[initialIndex]?.date);
+  // FlashList returns to `initialScrollIndex` on every render until 100 ms after
+  // its first layout, so a chip pressed in that time must change that index too.
+  const [targetIndex, setTargetIndex] = useState(() =>
+    findCurrentRowIndex(rows, nowMs),
+  );
+  const [selectedDate, setSelectedDate] = useState(rows[targetIndex]?.date);
   // A short last day cannot reach the top, so only the user's scrolling moves the chip.
   const isUserScrolling = useRef(false);
 
@@ -62,11 +66,11 @@ export function ScheduleList({sessions, onSessionPress, onRefresh}: Props) {
   );
 
   function scrollToDay(date: string | undefined) {
+    const index = rows.findIndex(row => row.date === date);
     isUserScrolling.current = false;
     setSelectedDate(date);
-    listRef.current?.scrollToIndex({
-      index: rows.findIndex(row => row.date === date),
-    });
+    setTargetIndex(index);
+    listRef.current?.scrollToIndex({index});
   }
 
   function updateSelectedDate() {
@@ -89,7 +93,7 @@ export function ScheduleList({sessions, onSessionPress, onRefresh}: Props) {
         {...refreshProps}
         ref={listRef}
         data={rows}
-        initialScrollIndex={initialIndex}
+        initialScrollIndex={targetIndex}
         keyExtractor={row => (row.type === 'day' ? row.date : row.session.id)}
         getItemType={row => row.type}
         renderItem={renderRow}
