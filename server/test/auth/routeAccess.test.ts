@@ -81,7 +81,7 @@ beforeAll(async () => {
   for (const role of ALL_ROLES) {
     clientsByRole[role] = await office.signInAs(role);
   }
-  const order = await office.sell({quantity: 2});
+  const order = await office.sellTickets({quantity: 2});
   const refund = await expectSuccess(
     office.client.post(`/orders/${order.id}/refunds`, {
       destination: 'voucher',
@@ -112,11 +112,11 @@ async function sendRequest(client, {method, path}) {
   const ids = {...resourceIds};
   if (path.includes('{importId}')) {
     ids.importId = (
-      await createImporter(server, office).upload(ONLINE_SALES)
+      await createImporter(server, office).uploadFile(ONLINE_SALES)
     ).id;
   }
   const url = path.replace(/{(\w+)}/g, (_, name) => ids[name] ?? randomUUID());
-  return client.send(method, url);
+  return client.sendRequest(method, url);
 }
 
 function getOwnerParameter({path}) {

@@ -17,12 +17,12 @@ const PASSWORD_HASH = await hashSecret(PASSWORD);
 const getId = async resourcePromise => (await resourcePromise).id;
 
 const sellTicket = async office =>
-  (await office.sell({customerEmail: 'ana@example.com'})).tickets[0];
+  (await office.sellTickets({customerEmail: 'ana@example.com'})).tickets[0];
 
 const createPendingOrder = office => getId(office.createOrder());
 
 const createRefund = async (office, request?, sender?) =>
-  getId(office.refund(await getId(office.sell()), request, sender));
+  getId(office.refundOrder(await getId(office.sellTickets()), request, sender));
 
 const createRequestedRefund = async office =>
   createRefund(office, {}, await office.signInAs('box_office'));
@@ -34,7 +34,7 @@ function createFailedRefund(office) {
 
 async function checkInTicket(office) {
   const {id, qrToken} = await sellTicket(office);
-  await office.scan(qrToken);
+  await office.scanTicket(qrToken);
   return id;
 }
 
@@ -50,7 +50,7 @@ const addUnusedTicketType = office =>
   office.addTicketType({name: 'VIP', priceCents: 6000});
 
 const createPreviewedImport = ({importer}) =>
-  getId(importer.preview(ONLINE_SALES));
+  getId(importer.previewFile(ONLINE_SALES));
 
 const FIELD_VALUES = {
   organizationId: office => office.orgId,
@@ -61,17 +61,19 @@ const FIELD_VALUES = {
   readerId: office => office.merchant.readers[0].id,
   ticketTypeId: office => office.ticketTypeId,
   ticketTypeIds: office => [office.ticketTypeId],
-  orderId: office => getId(office.sell()),
+  orderId: office => getId(office.sellTickets()),
   ticketId: office => getId(sellTicket(office)),
   paymentId: async office =>
     getId(
-      office.pay(await createPendingOrder(office), {method: 'manual_card'}),
+      office.payOrder(await createPendingOrder(office), {
+        method: 'manual_card',
+      }),
     ),
   refundId: office => createRefund(office, {destination: 'voucher'}),
   exchangeId: async office =>
     getId(office.exchangeToPrice(await getId(sellTicket(office)), 6000)),
   voucherId: office => getId(office.addVoucher(1000)),
-  importId: ({importer}) => getId(importer.upload(ONLINE_SALES)),
+  importId: ({importer}) => getId(importer.uploadFile(ONLINE_SALES)),
   userId: async office => (await office.signInAs('box_office')).userId,
   promoCodeId: office =>
     office.addPromoCode({code: 'OLD', kind: 'fixed', value: 1}),

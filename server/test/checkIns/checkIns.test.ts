@@ -8,7 +8,7 @@ const server = useTestServer();
 
 async function sellTicket(cart?) {
   const office = await createBoxOffice(server);
-  const order = await office.sell(cart);
+  const order = await office.sellTickets(cart);
   return {office, order, ticket: order.tickets[0]};
 }
 
@@ -23,7 +23,7 @@ describe('POST /events/{id}/check-ins', () => {
   test('admits a valid ticket and names its holder', async () => {
     const {office, ticket} = await sellTicket({holders: [{name: 'Ana Ruiz'}]});
 
-    expect(await office.scan(ticket.qrToken)).toMatchObject({
+    expect(await office.scanTicket(ticket.qrToken)).toMatchObject({
       result: 'valid',
       ticket: {id: ticket.id, holderName: 'Ana Ruiz'},
     });
@@ -31,9 +31,9 @@ describe('POST /events/{id}/check-ins', () => {
 
   test('reports the time and operator of the first scan on a second scan', async () => {
     const {office, ticket} = await sellTicket();
-    const firstScan = await office.scan(ticket.qrToken);
+    const firstScan = await office.scanTicket(ticket.qrToken);
 
-    expect(await office.scan(ticket.qrToken)).toMatchObject({
+    expect(await office.scanTicket(ticket.qrToken)).toMatchObject({
       result: 'already_checked_in',
       checkedInAt: firstScan.checkedInAt,
       checkedInBy: office.client.email,
@@ -42,15 +42,17 @@ describe('POST /events/{id}/check-ins', () => {
 
   test('replays the first result for a repeated scanId', async () => {
     const {office, ticket} = await sellTicket();
-    const firstScan = await office.scan(ticket.qrToken, 'scan-1');
+    const firstScan = await office.scanTicket(ticket.qrToken, 'scan-1');
 
-    expect(await office.scan(ticket.qrToken, 'scan-1')).toEqual(firstScan);
+    expect(await office.scanTicket(ticket.qrToken, 'scan-1')).toEqual(
+      firstScan,
+    );
   });
 
   test('does not admit another ticket on the result of a used scanId', async () => {
     const {office, order} = await sellTicket({quantity: 2});
-    await office.scan(order.tickets[0].qrToken, 'scan-1');
-    await office.scan(order.tickets[1].qrToken, 'scan-1');
+    await office.scanTicket(order.tickets[0].qrToken, 'scan-1');
+    await office.scanTicket(order.tickets[1].qrToken, 'scan-1');
 
     const {tickets} = await office.getOrder(order.id);
 
@@ -61,7 +63,7 @@ describe('POST /events/{id}/check-ins', () => {
     const {office, order, ticket} = await sellTicket();
 
     const scans = await Promise.all(
-      Array.from({length: 10}, () => office.scan(ticket.qrToken)),
+      Array.from({length: 10}, () => office.scanTicket(ticket.qrToken)),
     );
 
     const actions = await office.listAuditActions(order.id);
@@ -72,14 +74,16 @@ describe('POST /events/{id}/check-ins', () => {
   test('gives not_found for other text, then admits a valid token', async () => {
     const {office, ticket} = await sellTicket();
 
-    expect((await office.scan('hello')).result).toBe('not_found');
-    expect((await office.scan(ticket.qrToken)).result).toBe('valid');
+    expect((await office.scanTicket('hello')).result).toBe('not_found');
+    expect((await office.scanTicket(ticket.qrToken)).result).toBe('valid');
   });
 
   test('ignores the line break that a hardware scanner appends', async () => {
     const {office, ticket} = await sellTicket();
 
-    expect((await office.scan(`${ticket.qrToken}\r\n`)).result).toBe('valid');
+    expect((await office.scanTicket(`${ticket.qrToken}\r\n`)).result).toBe(
+      'valid',
+    );
   });
 
   test("gives wrong_event for a ticket of the organization's other event", async () => {
@@ -99,7 +103,7 @@ describe('POST /events/{id}/check-ins', () => {
     const {ticket} = await sellTicket();
     const otherOffice = await createBoxOffice(server);
 
-    expect(await otherOffice.scan(ticket.qrToken)).toMatchObject({
+    expect(await otherOffice.scanTicket(ticket.qrToken)).toMatchObject({
       result: 'not_found',
       ticket: null,
     });
@@ -125,16 +129,16 @@ describe('POST /events/{id}/check-ins', () => {
 describe('DELETE /tickets/{id}/check-in', () => {
   test('lets the ticket be admitted again', async () => {
     const {office, ticket} = await sellTicket();
-    await office.scan(ticket.qrToken);
+    await office.scanTicket(ticket.qrToken);
 
     await office.client.delete(`/tickets/${ticket.id}/check-in`);
 
-    expect((await office.scan(ticket.qrToken)).result).toBe('valid');
+    expect((await office.scanTicket(ticket.qrToken)).result).toBe('valid');
   });
 
   test('writes an audit entry', async () => {
     const {office, order, ticket} = await sellTicket();
-    await office.scan(ticket.qrToken);
+    await office.scanTicket(ticket.qrToken);
 
     await office.client.delete(`/tickets/${ticket.id}/check-in`);
 
@@ -157,7 +161,7 @@ describe('GET /events/{id}/check-in-counts', () => {
 
   test('counts checked-in tickets among all tickets', async () => {
     const {office, ticket} = await sellTicket({quantity: 3});
-    await office.scan(ticket.qrToken);
+    await office.scanTicket(ticket.qrToken);
 
     expect(await getCounts(office)).toEqual({
       ticketCount: 3,
@@ -167,7 +171,7 @@ describe('GET /events/{id}/check-in-counts', () => {
 
   test('is unchanged when maintenance merges the stored changes', async () => {
     const {office, ticket} = await sellTicket({quantity: 3});
-    await office.scan(ticket.qrToken);
+    await office.scanTicket(ticket.qrToken);
 
     await runMaintenance(server.context);
 

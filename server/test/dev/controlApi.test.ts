@@ -73,7 +73,7 @@ describe('scenarios', () => {
   test('an unknown ticket type name is refused by name', async () => {
     const guests = [{name: 'Mara', ticketTypeNames: ['Photo Op']}];
 
-    const response = await dev.send('POST', '/dev/scenarios', {
+    const response = await dev.sendRequest('POST', '/dev/scenarios', {
       events: [{guests}],
     });
 

@@ -36,7 +36,7 @@ export function useDevServer({shouldSeed}) {
 
   /** `get` and `post` return the body of a 2xx response; `send` returns any response. */
   function createClient(token?) {
-    async function send(method, path, payload?) {
+    async function sendRequest(method, path, payload?) {
       const response = await fetch(server.url + path, {
         method,
         body: JSON.stringify(payload),
@@ -50,9 +50,10 @@ export function useDevServer({shouldSeed}) {
       return {status: response.status, body: text && JSON.parse(text)};
     }
     return {
-      send,
-      get: path => expectSuccess(send('GET', path)),
-      post: (path, payload = {}) => expectSuccess(send('POST', path, payload)),
+      sendRequest,
+      get: path => expectSuccess(sendRequest('GET', path)),
+      post: (path, payload = {}) =>
+        expectSuccess(sendRequest('POST', path, payload)),
     };
   }
 

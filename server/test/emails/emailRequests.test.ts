@@ -12,7 +12,9 @@ describe('POST /orders/{id}/receipt-emails', () => {
   test('sends the receipt to a typed address', async () => {
     const office = await createBoxOffice(server);
 
-    await requestReceipt(office, await office.sell(), {email: 'a@example.com'});
+    await requestReceipt(office, await office.sellTickets(), {
+      email: 'a@example.com',
+    });
     await server.runJobs();
 
     expect(server.sentEmails).toMatchObject([{to: 'a@example.com'}]);
@@ -20,7 +22,9 @@ describe('POST /orders/{id}/receipt-emails', () => {
 
   test('makes the order and its tickets findable by that address', async () => {
     const office = await createBoxOffice(server);
-    await requestReceipt(office, await office.sell(), {email: 'a@example.com'});
+    await requestReceipt(office, await office.sellTickets(), {
+      email: 'a@example.com',
+    });
 
     const {body} = await office.client.get(
       `/events/${office.eventId}/tickets?query=a@example.com`,
@@ -32,7 +36,7 @@ describe('POST /orders/{id}/receipt-emails', () => {
   test('asks for an address when the order has none', async () => {
     const office = await createBoxOffice(server);
 
-    const {body} = await requestReceipt(office, await office.sell());
+    const {body} = await requestReceipt(office, await office.sellTickets());
 
     expect(body).toMatchObject({code: 'email_required', field: 'email'});
   });
@@ -50,7 +54,7 @@ describe('POST /orders/{id}/receipt-emails', () => {
 describe('POST /tickets/{id}/waiver-emails', () => {
   async function requestWaiver(ticketType, cart) {
     const office = await createBoxOffice(server, {ticketType});
-    const {tickets} = await office.sell(cart);
+    const {tickets} = await office.sellTickets(cart);
     const url = `/tickets/${tickets[0].id}/waiver-emails`;
     return (await office.client.post(url, {})).body;
   }

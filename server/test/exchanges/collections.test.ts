@@ -12,7 +12,7 @@ async function createUpgrade(options = {}, cart?) {
   );
   const exchange = await sale.office.exchangeToPrice(sale.ticket.id, 6000);
   const payExchange = (request?) =>
-    sale.office.pay(sale.order.id, {exchangeId: exchange.id, ...request});
+    sale.office.payOrder(sale.order.id, {exchangeId: exchange.id, ...request});
   return {...sale, exchange, payExchange};
 }
 
@@ -39,7 +39,7 @@ describe.each(PROCESSOR_NAMES)('at %s', psp => {
     const {office, order, payExchange} = await createUpgrade({psp});
     await payExchange();
 
-    const refund = await office.refund(order.id);
+    const refund = await office.refundOrder(order.id);
 
     expect(refund.status).toBe('processed');
     expect(office.listRefundedAmounts()).toEqual([4000, 2000]);
@@ -74,7 +74,7 @@ test('a declined card can be followed by another', async () => {
 
 test('a scan while the exchange is pending carries over to the new ticket', async () => {
   const {office, order, ticket, payExchange} = await createUpgrade();
-  const {checkedInAt} = await office.scan(ticket.qrToken);
+  const {checkedInAt} = await office.scanTicket(ticket.qrToken);
 
   await payExchange();
 
@@ -159,7 +159,7 @@ test.each([
 test("the order's other tickets stay refundable during an exchange", async () => {
   const {office, order} = await createUpgrade({}, {quantity: 2});
 
-  const refund = await office.refund(order.id, {
+  const refund = await office.refundOrder(order.id, {
     ticketIds: [order.tickets[1].id],
   });
 

@@ -23,7 +23,9 @@ describe('a credit', () => {
         credit: {status: 'processed'},
       });
       expect(office.listRefundedAmounts()).toEqual([4000]);
-      expect((await office.scan(ticket.qrToken)).result).toBe('exchanged');
+      expect((await office.scanTicket(ticket.qrToken)).result).toBe(
+        'exchanged',
+      );
       expect((await office.getOrder(order.id)).status).toBe('paid');
     },
   );
@@ -44,7 +46,7 @@ describe('a credit', () => {
   test('of 12000 at half price to 6000 is 3000', async () => {
     const office = await createOffice({ticketType: {priceCents: 12000}});
     await office.addPromoCode({code: 'HALF', kind: 'percent', value: 50});
-    const {tickets} = await office.sell({promoCode: 'HALF'});
+    const {tickets} = await office.sellTickets({promoCode: 'HALF'});
 
     const exchange = await office.exchangeToPrice(tickets[0].id, 6000);
 
@@ -53,7 +55,7 @@ describe('a credit', () => {
 
   test('is capped at the refundable amount', async () => {
     const {office, order, ticket} = await createSale();
-    await office.refund(order.id, {amountCents: 4000});
+    await office.refundOrder(order.id, {amountCents: 4000});
 
     const exchange = await office.exchangeToPrice(ticket.id, 2000);
 
@@ -64,7 +66,9 @@ describe('a credit', () => {
     const {office, order, ticket} = await createSale({}, {quantity: 2});
     const {newTicketId} = await office.exchangeToPrice(ticket.id, 2000);
 
-    const refund = await office.refund(order.id, {ticketIds: [newTicketId]});
+    const refund = await office.refundOrder(order.id, {
+      ticketIds: [newTicketId],
+    });
 
     expect(refund.amountCents).toBe(2000);
   });
@@ -212,7 +216,7 @@ describe('an exchange is refused', () => {
     });
     const operator = await office.signInAs('box_office');
     for (const request of requests) {
-      await office.refund(order.id, request, operator);
+      await office.refundOrder(order.id, request, operator);
     }
 
     expect((await getRefusal(office, ticket)).code).toBe('refund_pending');
@@ -227,7 +231,7 @@ describe('an exchange is refused', () => {
 
   test('for a refunded ticket', async () => {
     const {office, order, ticket} = await createSale();
-    await office.refund(order.id);
+    await office.refundOrder(order.id);
 
     expect((await getRefusal(office, ticket)).code).toBe('ticket_not_valid');
   });

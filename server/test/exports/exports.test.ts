@@ -118,7 +118,7 @@ describe('in a spreadsheet', () => {
     'keeps %s as text',
     async text => {
       const office = await createBoxOffice(server);
-      await office.sell({holders: [{name: text}]});
+      await office.sellTickets({holders: [{name: text}]});
 
       const [row] = await listRows(office, 'tickets');
 

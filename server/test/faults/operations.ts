@@ -18,7 +18,7 @@ const REFUND_OUTCOMES = [
 
 const createHolder = () => ({name: randomUUID()});
 
-async function sell(device, firstMethod?) {
+async function sellTickets(device, firstMethod?) {
   const {event, random} = device;
   const lines = random.helpers
     .arrayElements(event.ticketTypeIds, {min: 1, max: 2})
@@ -56,7 +56,7 @@ async function lookUpTicket(device) {
   return {orderId: order.id, ticket: device.pickItem(order.tickets)};
 }
 
-async function scan(device) {
+async function scanTicket(device) {
   const {ticket} = await lookUpTicket(device);
   const scanId = randomUUID();
   const {result} = await device.post(`/events/${device.event.id}/check-ins`, {
@@ -88,7 +88,7 @@ async function postRefunding(device, path, body?) {
 
 const pickDestination = device => (device.decide(0.7) ? 'card' : 'voucher');
 
-async function refund(device) {
+async function refundOrder(device) {
   const {orderId, ticket} = await lookUpTicket(device);
   const scope = device.pickItem([
     {ticketIds: [ticket.id]},
@@ -103,7 +103,7 @@ async function refund(device) {
   return status;
 }
 
-async function exchange(device) {
+async function exchangeTicket(device) {
   const {orderId, ticket} = await lookUpTicket(device);
   const request = {
     ticketTypeId: device.pickItem(
@@ -149,11 +149,11 @@ async function decideRefund(device) {
 }
 
 const OPERATIONS = {
-  sale: sell,
-  redemption: device => sell(device, payByVoucher),
-  scan,
-  refund,
-  exchange,
+  sale: sellTickets,
+  redemption: device => sellTickets(device, payByVoucher),
+  scan: scanTicket,
+  refund: refundOrder,
+  exchange: exchangeTicket,
   refund_decision: decideRefund,
 };
 

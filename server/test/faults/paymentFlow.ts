@@ -115,9 +115,9 @@ async function attemptPayments(device, target, firstMethod) {
     device.decide(0.6) ? payByReader : payByManualEntry;
 
   for (let index = 0; index < MAX_ATTEMPT_COUNT; index++) {
-    const pay = (index === 0 && firstMethod) || pickCardMethod();
+    const startPayment = (index === 0 && firstMethod) || pickCardMethod();
     try {
-      const payment = await pay(device, target);
+      const payment = await startPayment(device, target);
       if (device.decide(0.02)) {
         return 'abandoned';
       }

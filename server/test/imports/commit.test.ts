@@ -68,7 +68,7 @@ describe('imported orders', () => {
   test('are admitted by their barcode', async () => {
     const {office} = await importOrder();
 
-    expect((await office.scan('B002')).result).toBe('valid');
+    expect((await office.scanTicket('B002')).result).toBe('valid');
   });
 
   test("are found by a holder's name without accents", async () => {
@@ -130,8 +130,8 @@ describe('importing again', () => {
   test('adds each order once when two uploads commit together', async () => {
     const office = await createOffice();
     const previews = [
-      await office.preview(ONLINE_SALES),
-      await office.preview(ONLINE_SALES),
+      await office.previewFile(ONLINE_SALES),
+      await office.previewFile(ONLINE_SALES),
     ];
     await Promise.all(previews.map(({id}) => office.postCommit(id)));
 
@@ -149,7 +149,7 @@ describe('importing again', () => {
 
   test('adds each order once when the job runs twice', async () => {
     const office = await createOffice();
-    const {id: importId} = await office.preview(ONLINE_SALES);
+    const {id: importId} = await office.previewFile(ONLINE_SALES);
     await office.postCommit(importId);
     const runJob = () =>
       commitImport(server.context, {importId, operatorEmail: 'a@example.com'});
@@ -173,14 +173,16 @@ describe('importing again', () => {
 describe('all or nothing', () => {
   test('refuses a file with one bad row', async () => {
     const office = await createOffice();
-    const {id} = await office.preview(`${ONLINE_SALES}\nW-3,Day Pass,,,x,B4`);
+    const {id} = await office.previewFile(
+      `${ONLINE_SALES}\nW-3,Day Pass,,,x,B4`,
+    );
 
     expect((await office.postCommit(id)).body.code).toBe('import_not_valid');
   });
 
   test('refuses a file without a preview', async () => {
     const office = await createOffice();
-    const {id} = await office.upload(ONLINE_SALES);
+    const {id} = await office.uploadFile(ONLINE_SALES);
 
     expect((await office.postCommit(id)).body.code).toBe('import_not_valid');
   });
@@ -188,23 +190,23 @@ describe('all or nothing', () => {
   test('shows a stock shortfall in the preview', async () => {
     const office = await createOffice({ticketType: {stock: 2}});
 
-    const {ticketTypes} = await office.preview(ONLINE_SALES);
+    const {ticketTypes} = await office.previewFile(ONLINE_SALES);
 
     expect(ticketTypes).toMatchObject([{quantity: 3, remainingCount: 2}]);
   });
 
   test('refuses a stock shortfall', async () => {
     const office = await createOffice({ticketType: {stock: 2}});
-    const {id} = await office.preview(ONLINE_SALES);
+    const {id} = await office.previewFile(ONLINE_SALES);
 
     expect((await office.postCommit(id)).body.code).toBe('insufficient_stock');
   });
 
   test('adds nothing when stock is sold after the commit request', async () => {
     const office = await createOffice({ticketType: {stock: 3}});
-    const {id} = await office.preview(ONLINE_SALES);
+    const {id} = await office.previewFile(ONLINE_SALES);
     await office.postCommit(id);
-    await office.sell();
+    await office.sellTickets();
 
     await server.runJobs();
 
@@ -214,10 +216,10 @@ describe('all or nothing', () => {
 
   test('adds nothing when a barcode is taken after the preview', async () => {
     const office = await createOffice();
-    const {id} = await office.preview(ONLINE_SALES);
+    const {id} = await office.previewFile(ONLINE_SALES);
     await office.importFile(buildCsv('X-1,Day Pass,,,5,B003'));
 
-    expect(await office.commit(id)).toMatchObject({
+    expect(await office.commitImport(id)).toMatchObject({
       status: 'previewed',
       failureCode: 'event_changed',
       summary: {errorCount: 1},

@@ -13,12 +13,12 @@ beforeEach(async () => {
 });
 
 async function listErrors(...lines: string[]) {
-  const {rows} = await importer.preview(buildCsv(...lines));
+  const {rows} = await importer.previewFile(buildCsv(...lines));
   return rows.map(row => row.error);
 }
 
 test('counts the orders, tickets and total', async () => {
-  const {summary} = await importer.preview(ONLINE_SALES);
+  const {summary} = await importer.previewFile(ONLINE_SALES);
 
   expect(summary).toMatchObject({
     orderCount: 2,
@@ -29,13 +29,13 @@ test('counts the orders, tickets and total', async () => {
 });
 
 test('creates no order', async () => {
-  await importer.preview(ONLINE_SALES);
+  await importer.previewFile(ONLINE_SALES);
 
   expect(await importer.listOrders()).toEqual([]);
 });
 
 test('requires a barcode column', async () => {
-  const {id, mapping} = await importer.upload(ONLINE_SALES);
+  const {id, mapping} = await importer.uploadFile(ONLINE_SALES);
 
   const {body} = await office.client.post(`/imports/${id}/preview`, {
     ...mapping,
@@ -46,7 +46,7 @@ test('requires a barcode column', async () => {
 });
 
 test('joins first and last names', async () => {
-  const {rows} = await importer.preview(
+  const {rows} = await importer.previewFile(
     'Order,Tier,First name,Surname,Price,Barcode\n1,Day Pass,Ana,Ruiz,5,B1',
   );
 
@@ -54,7 +54,9 @@ test('joins first and last names', async () => {
 });
 
 test.each(['"=""007"""', "'007"])('reads barcode %s as 007', async cell => {
-  const {rows} = await importer.preview(buildCsv(`W-1,Day Pass,,,5,${cell}`));
+  const {rows} = await importer.previewFile(
+    buildCsv(`W-1,Day Pass,,,5,${cell}`),
+  );
 
   expect(rows[0].barcode).toBe('007');
 });
@@ -63,13 +65,13 @@ describe('ticket types', () => {
   const file = buildCsv('W-1,Early bird,,,5,B1', 'W-2,Early bird,,,5,B2');
 
   test('lists the names that match none', async () => {
-    const {summary} = await importer.preview(file);
+    const {summary} = await importer.previewFile(file);
 
     expect(summary.unmatchedNames).toEqual([{name: 'Early bird', rowCount: 2}]);
   });
 
   test('applies an alias', async () => {
-    const {ticketTypes} = await importer.preview(file, {
+    const {ticketTypes} = await importer.previewFile(file, {
       ticketTypeAliases: [
         {name: 'EARLY BIRD', ticketTypeId: office.ticketTypeId},
       ],
@@ -81,7 +83,7 @@ describe('ticket types', () => {
   test("ignores an alias to another event's ticket type", async () => {
     const {ticketTypeId} = await createBoxOffice(server);
 
-    const {summary} = await importer.preview(file, {
+    const {summary} = await importer.previewFile(file, {
       ticketTypeAliases: [{name: 'Early bird', ticketTypeId}],
     });
 
@@ -125,7 +127,7 @@ describe('errors by row', () => {
 
   test('numbers rows as a spreadsheet does', async () => {
     const file = `Title\n\n${buildCsv('W-1,Day Pass,,,5,B1', '', 'W-2,Day Pass,,,5,')}`;
-    const {id} = await importer.preview(file);
+    const {id} = await importer.previewFile(file);
 
     const {items} = await expectSuccess(
       office.client.get(`/imports/${id}/rows?errorsOnly=true`),
@@ -149,7 +151,7 @@ describe('errors by row', () => {
   });
 
   test("refuses a box-office order's number", async () => {
-    const {number} = await office.sell();
+    const {number} = await office.sellTickets();
 
     expect(await listErrors(`${number},Day Pass,,,5,B1`)).toEqual([
       'A box-office order already has this order number.',

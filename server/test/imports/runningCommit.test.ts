@@ -14,7 +14,7 @@ async function createOffice(options?) {
 describe('while the commit runs', () => {
   /** Starts the commit job and blocks it after it has inserted its orders. */
   async function startBlockedCommit(office) {
-    const {id: importId} = await office.preview(ONLINE_SALES);
+    const {id: importId} = await office.previewFile(ONLINE_SALES);
     await office.postCommit(importId);
     const blocker = await server.pool.connect();
     await blocker.query('BEGIN');
@@ -49,7 +49,7 @@ describe('while the commit runs', () => {
     const office = await createOffice({ticketType: {stock: 10}});
     const {finishJob} = await startBlockedCommit(office);
 
-    await office.sell();
+    await office.sellTickets();
     await finishJob();
 
     expect(await office.getSoldCount()).toBe(4);

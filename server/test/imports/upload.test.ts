@@ -20,7 +20,7 @@ beforeEach(async () => {
 
 describe('column guessing', () => {
   test("maps a shop's own headers", async () => {
-    const {mapping} = await importer.upload(
+    const {mapping} = await importer.uploadFile(
       'Order #,Date,First Name,Last Name,Email,Ticket Type,Price (USD),Barcode #\n' +
         '7,Today,Ana,Ruiz,ana@example.com,Day Pass,10,B1',
     );
@@ -37,7 +37,7 @@ describe('column guessing', () => {
   });
 
   test('does not take a column of cents for the price', async () => {
-    const {mapping} = await importer.upload(
+    const {mapping} = await importer.uploadFile(
       'Order,Tier,Price (cents),Barcode\n7,Day Pass,1000,B1',
     );
 
@@ -45,7 +45,7 @@ describe('column guessing', () => {
   });
 
   test('offers unknown headers with samples', async () => {
-    const {layout} = await importer.upload(
+    const {layout} = await importer.uploadFile(
       'Verkauf Juli\nBestellung;Kategorie;Preis;Strichcode\n7;Day Pass;10,00;B1',
     );
 
@@ -75,7 +75,7 @@ describe('files as spreadsheets save them', () => {
     ],
   ])('reads a file with %s like a clean one', async (_name, file) => {
     const listValues = async text =>
-      (await importer.preview(text)).rows.map(({rowNumber, ...row}) => row);
+      (await importer.previewFile(text)).rows.map(({rowNumber, ...row}) => row);
 
     expect(await listValues(file)).toEqual(await listValues(ONLINE_SALES));
   });
@@ -87,7 +87,7 @@ describe('files as spreadsheets save them', () => {
       (_, index) => `W${index},Day Pass,${name},,10,B${index}`,
     );
 
-    const {summary} = await importer.preview(buildCsv(...rows));
+    const {summary} = await importer.previewFile(buildCsv(...rows));
 
     expect(summary).toMatchObject({ticketCount: 2000, errorCount: 0});
   });
@@ -115,7 +115,7 @@ describe('refused files', () => {
   test('accepts 200,000 rows', async () => {
     const file = `${HEADER}\n${'1,a,,,1,b\n'.repeat(200_000)}`;
 
-    expect((await importer.upload(file)).rowCount).toBe(200_000);
+    expect((await importer.uploadFile(file)).rowCount).toBe(200_000);
   });
 
   test('refuses 200,001 rows', async () => {
@@ -169,14 +169,14 @@ describe('refused files', () => {
 
 describe('unfinished imports', () => {
   test("hides another organization's import", async () => {
-    const {id} = await importer.upload(ONLINE_SALES);
+    const {id} = await importer.uploadFile(ONLINE_SALES);
     const {client} = await createBoxOffice(server);
 
     expect((await client.get(`/imports/${id}`)).status).toBe(404);
   });
 
   test('discards an import with its rows', async () => {
-    const {id} = await importer.preview(ONLINE_SALES);
+    const {id} = await importer.previewFile(ONLINE_SALES);
 
     await office.client.delete(`/imports/${id}`);
 
@@ -186,7 +186,7 @@ describe('unfinished imports', () => {
   });
 
   test('deletes an import that is not committed in time', async () => {
-    const {id} = await importer.upload(ONLINE_SALES);
+    const {id} = await importer.uploadFile(ONLINE_SALES);
 
     await server.runJobs('expire_import');
 

@@ -10,7 +10,7 @@ let charges;
 beforeAll(async () => {
   const office = addAfterSaleSteps(server, await createBoxOffice(server));
   const {id, tickets} = await office.sellWithVoucher(1000, {quantity: 3});
-  await office.refund(id, {ticketIds: [tickets[0].id]});
+  await office.refundOrder(id, {ticketIds: [tickets[0].id]});
   await office.exchangeToPrice(tickets[1].id, 2000, {destination: 'voucher'});
   await office.exchangeToPrice(tickets[2].id, 9000);
   charges = office.merchant.listCharges();

@@ -4,21 +4,21 @@ import {expireExchange} from '../../src/modules/exchanges/cancelExchange.ts';
 import {expireOrder} from '../../src/modules/orders/cancelOrder.ts';
 
 const OPERATION_WEIGHTS = {
-  sell: 3,
-  reserve: 1,
+  sellTickets: 3,
+  reserveTickets: 1,
   payByCard: 3,
   payByVoucher: 3,
   abandonCard: 1,
-  expire: 1,
+  expireReservation: 1,
   refundTicket: 3,
   refundAmount: 3,
   refundAll: 1,
-  approve: 3,
-  deny: 1,
-  retry: 2,
-  exchange: 6,
-  scan: 1,
-  reconcile: 2,
+  approveRefund: 3,
+  denyRefund: 1,
+  retryRefund: 2,
+  exchangeTicket: 6,
+  scanTicket: 1,
+  reconcileRefunds: 2,
 };
 
 /** `targetIndex` and `optionIndex` choose among whatever exists when the step runs. */
@@ -75,7 +75,7 @@ export function createOperations(server, office, {operator, ticketTypeIds}) {
       action,
     );
 
-  function reserve({targetIndex, optionIndex}) {
+  function reserveTickets({targetIndex, optionIndex}) {
     const typeIds = new Set([
       pickItem(ticketTypeIds, targetIndex),
       pickItem(ticketTypeIds, optionIndex),
@@ -97,7 +97,7 @@ export function createOperations(server, office, {operator, ticketTypeIds}) {
   }
 
   /** Calls the handler itself: `runJobs` would use up the other reservations' jobs. */
-  async function expire({orderId, exchangeId}) {
+  async function expireReservation({orderId, exchangeId}) {
     await server.query(
       `UPDATE ${exchangeId ? 'exchanges' : 'orders'} SET expires_at = now() WHERE id = $1`,
       [exchangeId ?? orderId],
@@ -106,10 +106,10 @@ export function createOperations(server, office, {operator, ticketTypeIds}) {
     await handleExpiry(server.context, {orderId, exchangeId});
   }
 
-  /** Applies the step's processor behaviour to the refund that `send` causes. */
-  async function sendWithFaults({refundOutcome, refundFault}, send) {
+  /** Applies the step's processor behaviour to the refund that `sendRequest` causes. */
+  async function sendWithFaults({refundOutcome, refundFault}, sendRequest) {
     merchant.configure({refundOutcome, fault: refundFault});
-    const response = await send();
+    const response = await sendRequest();
     merchant.configure({refundOutcome: 'succeed', fault: null});
     return response;
   }
@@ -124,14 +124,14 @@ export function createOperations(server, office, {operator, ticketTypeIds}) {
     );
 
   return {
-    reserve,
-    expire: withPayable(expire),
+    reserveTickets,
+    expireReservation: withPayable(expireReservation),
     payByCard: withPayable(payByCard),
-    reconcile: office.reconcileRefunds,
-    scan: withTicket(({qrToken}) => office.scan(qrToken)),
+    reconcileRefunds: office.reconcileRefunds,
+    scanTicket: withTicket(({qrToken}) => office.scanTicket(qrToken)),
 
-    async sell(step) {
-      const response = await reserve(step);
+    async sellTickets(step) {
+      const response = await reserveTickets(step);
       return response.body.status === 'pending'
         ? payByCard({orderId: response.body.id})
         : response;
@@ -155,7 +155,7 @@ export function createOperations(server, office, {operator, ticketTypeIds}) {
       merchant.configure({readerOutcome: 'wait'});
       const response = await payByCard(payable);
       merchant.configure({readerOutcome: 'approve'});
-      await expire(payable);
+      await expireReservation(payable);
       if (response.status === 200) {
         merchant.approvePayment(response.body.id);
         await server.runJobs('reconcile_payment');
@@ -174,19 +174,19 @@ export function createOperations(server, office, {operator, ticketTypeIds}) {
       return postRefund(orderId, step, {amountCents});
     }),
 
-    approve: withRefund('requested', ({id}, step) =>
+    approveRefund: withRefund('requested', ({id}, step) =>
       sendWithFaults(step, () => office.postDecision(id, 'approve')),
     ),
-    deny: withRefund('requested', ({id}) =>
+    denyRefund: withRefund('requested', ({id}) =>
       office.postDecision(id, 'deny', {note: 'No receipt'}),
     ),
-    retry: withRefund('failed', ({id}, step) =>
+    retryRefund: withRefund('failed', ({id}, step) =>
       sendWithFaults(step, () =>
         office.postDecision(id, 'retry', {destination: step.destination}),
       ),
     ),
 
-    exchange: withTicket(({id}, step) =>
+    exchangeTicket: withTicket(({id}, step) =>
       sendWithFaults(step, () =>
         office.postExchange(id, {
           ticketTypeId: pickItem(ticketTypeIds, step.optionIndex),

@@ -19,17 +19,17 @@ function toEmailRecord({to, subject, text, attachments = []}) {
 beforeAll(async () => {
   const office = addAfterSaleSteps(server, await createBoxOffice(server));
   await office.addPromoCode({code: 'P', kind: 'fixed', value: 1, usesLeft: 5});
-  const {id, tickets} = await office.sell({
+  const {id, tickets} = await office.sellTickets({
     promoCode: 'P',
     customerEmail: 'ana@example.com',
     holders: [{name: 'Ana'}],
   });
-  await office.scan(tickets[0].qrToken, 'scan-1');
+  await office.scanTicket(tickets[0].qrToken, 'scan-1');
   const ticketTypeId = await office.addTicketType({
     waiverUrl: 'https://example.com/waiver',
   });
   await office.postExchange(tickets[0].id, {ticketTypeId});
-  await office.refund(id, {amountCents: 100, destination: 'voucher'});
+  await office.refundOrder(id, {amountCents: 100, destination: 'voucher'});
   await server.runJobs();
 
   order = await office.getOrder(id);

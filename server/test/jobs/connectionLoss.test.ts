@@ -51,7 +51,7 @@ async function createInstance() {
 }
 
 async function expectNextReceipt(office, smtp) {
-  await office.sell({customerEmail: 'next@example.com'});
+  await office.sellTickets({customerEmail: 'next@example.com'});
   await expect
     .poll(() => smtp.emails.map(email => email.recipient), WAIT_OPTIONS)
     .toContain('next@example.com');
@@ -65,7 +65,7 @@ describe(
       const {instance, smtp, office} = await createInstance();
       await instance.start();
       const waitForStall = await stallStatement('DELETE', '_private_jobs');
-      await office.sell({customerEmail: 'first@example.com'});
+      await office.sellTickets({customerEmail: 'first@example.com'});
       await waitForStall();
 
       await terminateConnections(server.pool);

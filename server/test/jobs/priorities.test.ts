@@ -6,7 +6,7 @@ const server = useTestServer();
 
 test('a payment is reconciled before an older e-mail is sent', async () => {
   const office = await createBoxOffice(server);
-  await office.sell({customerEmail: 'ana@example.com'});
+  await office.sellTickets({customerEmail: 'ana@example.com'});
   const {id} = await office.createOrder();
   await office.postPayment(id);
   let statusAtDelivery;

@@ -27,11 +27,11 @@ let anonymousOrder;
 
 beforeAll(async () => {
   office = await createBoxOffice(server);
-  familyOrder = await office.sell({
+  familyOrder = await office.sellTickets({
     quantity: 2,
     holders: [{name: 'José Núñez'}, {name: 'Mary-Jane O’Brien'}],
   });
-  anonymousOrder = await office.sell({customerEmail: 'ana@example.com'});
+  anonymousOrder = await office.sellTickets({customerEmail: 'ana@example.com'});
 });
 
 describe('order search', () => {
@@ -128,8 +128,8 @@ describe('ticket search', () => {
   test('pages through every ticket once', async () => {
     const busyOffice = await createBoxOffice(server);
     const cart = {quantity: 20, customerEmail: 'group@example.com'};
-    const older = await busyOffice.sell(cart);
-    const newer = await busyOffice.sell(cart);
+    const older = await busyOffice.sellTickets(cart);
+    const newer = await busyOffice.sellTickets(cart);
 
     const items = await listAllPages(busyOffice, 'tickets', {query: 'group'});
 
@@ -151,7 +151,7 @@ describe('orders in different search blocks', () => {
          FROM orders`,
       );
       newestFirst.unshift(
-        await blockOffice.sell({holders: [{name: 'Li Wei'}]}),
+        await blockOffice.sellTickets({holders: [{name: 'Li Wei'}]}),
       );
     }
   });

@@ -17,7 +17,7 @@ export function useInbox(server) {
 
   return {
     /** Runs the due jobs and returns the inbox's messages, newest first. */
-    async receive(recipient?) {
+    async receiveEmails(recipient?) {
       await server.runJobs();
       return inbox.listMessages(recipient);
     },

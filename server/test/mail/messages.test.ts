@@ -18,7 +18,7 @@ function refundInFull({client}, order, destination) {
 }
 
 async function receiveBySubject(pattern) {
-  const messages = await inbox.receive();
+  const messages = await inbox.receiveEmails();
   return messages.filter(({subject}) => pattern.test(subject));
 }
 
@@ -30,7 +30,7 @@ describe('waiver', () => {
   test("goes to the holder's address", async () => {
     const office = await createOffice();
 
-    await office.sell({
+    await office.sellTickets({
       customerEmail,
       holders: [{name: 'Leo', email: 'leo@example.com'}],
     });
@@ -41,7 +41,7 @@ describe('waiver', () => {
   test('goes to the customer when the holder has no address', async () => {
     const office = await createOffice();
 
-    await office.sell({customerEmail, holders: [{name: 'Leo'}]});
+    await office.sellTickets({customerEmail, holders: [{name: 'Leo'}]});
 
     expect(await receiveWaivers()).toMatchObject([{to: [customerEmail]}]);
   });
@@ -49,7 +49,7 @@ describe('waiver', () => {
   test("contains the ticket type's link", async () => {
     const office = await createOffice();
 
-    await office.sell({customerEmail});
+    await office.sellTickets({customerEmail});
 
     const [waiver] = await receiveWaivers();
     expect(waiver.text).toContain(waiverUrl);
@@ -59,7 +59,11 @@ describe('waiver', () => {
   test('is dropped when the ticket is refunded before delivery', async () => {
     const office = await createOffice();
 
-    await refundInFull(office, await office.sell({customerEmail}), 'card');
+    await refundInFull(
+      office,
+      await office.sellTickets({customerEmail}),
+      'card',
+    );
 
     expect(await receiveWaivers()).toEqual([]);
   });
@@ -67,7 +71,7 @@ describe('waiver', () => {
 
 test("a voucher refund e-mails the voucher's code and balance", async () => {
   const office = await createBoxOffice(server);
-  const order = await office.sell({customerEmail});
+  const order = await office.sellTickets({customerEmail});
 
   const {voucherCode} = await refundInFull(office, order, 'voucher');
 
@@ -83,7 +87,7 @@ test('the code in the HTML part of the sign-in e-mail signs in', async () => {
   const {email} = (await createBoxOffice(server)).client;
   const client = server.createClient();
   await client.post('/auth/sign-in-codes', {email});
-  const [message] = await inbox.receive(email);
+  const [message] = await inbox.receiveEmails(email);
   const [, signInCode] = message.html.match(/>(\d{6})</);
 
   const {body} = await client.post('/auth/sign-in', {email, signInCode});
@@ -106,7 +110,7 @@ describe('invitation', () => {
 
     await enqueueInvitation(office, email);
 
-    const [invitation] = await inbox.receive(email);
+    const [invitation] = await inbox.receiveEmails(email);
     expect(invitation.subject).toBe('Join Test Events on Foyer');
     expect(invitation.text).toContain('Your role: Ticket Taker');
     expect(invitation.text).toContain(`enter ${email}`);
@@ -118,6 +122,6 @@ describe('invitation', () => {
       'removed@example.com',
     );
 
-    expect(await inbox.receive()).toEqual([]);
+    expect(await inbox.receiveEmails()).toEqual([]);
   });
 });

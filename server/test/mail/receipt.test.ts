@@ -8,8 +8,8 @@ const inbox = useInbox(server);
 const customerEmail = 'ana@example.com';
 
 async function sellAndReceive(office, cart = {}) {
-  const order = await office.sell({customerEmail, ...cart});
-  const [receipt] = await inbox.receive(customerEmail);
+  const order = await office.sellTickets({customerEmail, ...cart});
+  const [receipt] = await inbox.receiveEmails(customerEmail);
   return {order, receipt};
 }
 
@@ -18,7 +18,7 @@ async function resendReceipt({client}, order) {
   await expectSuccess(
     client.post(`/orders/${order.id}/receipt-emails`, {email}),
   );
-  const [receipt] = await inbox.receive(email);
+  const [receipt] = await inbox.receiveEmails(email);
   return receipt;
 }
 
@@ -29,7 +29,9 @@ describe('tickets', () => {
 
     const [scannedText] = decodeQrImages(receipt);
 
-    expect(await office.scan(scannedText)).toMatchObject({result: 'valid'});
+    expect(await office.scanTicket(scannedText)).toMatchObject({
+      result: 'valid',
+    });
   });
 
   test('each ticket has its own QR image', async () => {
@@ -44,7 +46,7 @@ describe('tickets', () => {
 
   test('a refunded ticket has no QR image', async () => {
     const office = await createBoxOffice(server);
-    const order = await office.sell({quantity: 2});
+    const order = await office.sellTickets({quantity: 2});
     const [refundedTicket, validTicket] = order.tickets;
     await expectSuccess(
       office.client.post(`/orders/${order.id}/refunds`, {
@@ -65,9 +67,9 @@ describe('tickets', () => {
       {ticketTypeId: office.ticketTypeId, quantity: 20},
       {ticketTypeId: await office.addTicketType({name: 'Show'}), quantity: 12},
     ];
-    const order = await office.sell({customerEmail, lines});
+    const order = await office.sellTickets({customerEmail, lines});
 
-    const receipts = (await inbox.receive()).toReversed();
+    const receipts = (await inbox.receiveEmails()).toReversed();
 
     expect(receipts).toMatchObject([
       {subject: expect.stringContaining('tickets 1–30 of 32')},
@@ -141,9 +143,9 @@ describe('amounts', () => {
     const office = await createBoxOffice(server);
     const {code} = await office.addVoucher(8000);
     const order = await office.createOrder({customerEmail});
-    await office.pay(order.id, {method: 'voucher', voucherCode: code});
+    await office.payOrder(order.id, {method: 'voucher', voucherCode: code});
 
-    const [receipt] = await inbox.receive();
+    const [receipt] = await inbox.receiveEmails();
 
     expect(receipt.text).toContain('Paid by voucher: $50.00');
     expect(receipt.text + receipt.html).not.toContain(code);
@@ -155,7 +157,7 @@ describe('amounts', () => {
       name: 'Evening Pass',
       priceCents: 2000,
     });
-    const order = await office.sell();
+    const order = await office.sellTickets();
     await expectSuccess(
       office.client.post(`/tickets/${order.tickets[0].id}/exchanges`, {
         ticketTypeId,
@@ -174,7 +176,7 @@ test("shows the time of sale in the event's time zone", async () => {
   const office = await createBoxOffice(server, {
     event: {timezone: 'America/Los_Angeles'},
   });
-  const order = await office.sell();
+  const order = await office.sellTickets();
   await server.query(
     `UPDATE orders SET paid_at = '2027-07-11T06:30Z' WHERE id = $1`,
     [order.id],
@@ -213,13 +215,13 @@ describe("users' text", () => {
 test('an SMTP outage neither fails the sale nor loses its receipt', async () => {
   const office = await createBoxOffice(server);
   await inbox.stop();
-  const order = await office.sell({customerEmail});
-  expect(await inbox.receive()).toEqual([]);
+  const order = await office.sellTickets({customerEmail});
+  expect(await inbox.receiveEmails()).toEqual([]);
 
   await inbox.restart();
   await server.runJobs('send_receipt');
 
-  expect(await inbox.receive()).toMatchObject([
+  expect(await inbox.receiveEmails()).toMatchObject([
     {to: [customerEmail], subject: expect.stringContaining(order.number)},
   ]);
 });

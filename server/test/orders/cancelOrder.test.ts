@@ -12,13 +12,13 @@ async function startPayment(readerOutcome) {
   const office = await createBoxOffice(server, {ticketType: {stock: 1}});
   office.merchant.configureNext({readerOutcome});
   const order = await office.createOrder();
-  return {office, order, payment: await office.pay(order.id)};
+  return {office, order, payment: await office.payOrder(order.id)};
 }
 
 describe('POST /orders/{id}/cancel', () => {
   test('returns the stock once, however often it is sent', async () => {
     const office = await createBoxOffice(server);
-    await office.sell({quantity: 3});
+    await office.sellTickets({quantity: 3});
     const {id} = await office.createOrder({quantity: 2});
 
     await Promise.all([cancelOrder(office, id), cancelOrder(office, id)]);
@@ -61,14 +61,16 @@ describe('POST /orders/{id}/cancel', () => {
     const {office, order} = await startPayment('decline');
 
     await cancelOrder(office, order.id);
-    const secondOrder = await office.sell({customerEmail: 'ana@example.com'});
+    const secondOrder = await office.sellTickets({
+      customerEmail: 'ana@example.com',
+    });
 
     expect(secondOrder.tickets).toHaveLength(1);
   });
 
   test('leaves a paid order unchanged', async () => {
     const office = await createBoxOffice(server);
-    const order = await office.sell();
+    const order = await office.sellTickets();
 
     expect(await cancelOrder(office, order.id)).toEqual(order);
   });

@@ -57,7 +57,7 @@ describe('a new order', () => {
       [office.ticketTypeId],
     );
 
-    await office.pay(id);
+    await office.payOrder(id);
 
     expect((await office.getOrder(id)).tickets).toMatchObject([
       {priceCents: 5000, allocatedTotalCents: 5000},
@@ -85,7 +85,7 @@ describe('a new order', () => {
 describe('stock', () => {
   test('that falls short is refused with the remaining count', async () => {
     const office = await createBoxOffice(server, {ticketType: {stock: 3}});
-    await office.sell({quantity: 2});
+    await office.sellTickets({quantity: 2});
 
     expect((await office.postOrder({quantity: 2})).body).toMatchObject({
       status: 409,
@@ -184,7 +184,7 @@ describe('holders', () => {
   test('are stored trimmed, with a lowercase e-mail', async () => {
     const office = await createBoxOffice(server, {ticketType});
 
-    const {tickets} = await office.sell({
+    const {tickets} = await office.sellTickets({
       holders: [{name: ' Ana Ruiz ', email: ' ANA@Example.com '}],
     });
 

@@ -8,7 +8,7 @@ describe('a paid order', () => {
   test('has one ticket per unit, each with its own 128-bit token', async () => {
     const office = await createBoxOffice(server);
 
-    const {tickets} = await office.sell({quantity: 2});
+    const {tickets} = await office.sellTickets({quantity: 2});
 
     const token = expect.stringMatching(/^[0-9A-F]{32}$/);
     expect([...new Set(tickets.map(t => t.qrToken))]).toEqual([token, token]);
@@ -17,7 +17,7 @@ describe('a paid order', () => {
   test('has checked-in tickets and their audit entries under auto check-in', async () => {
     const office = await createBoxOffice(server, {event: {autoCheckin: true}});
 
-    const order = await office.sell();
+    const order = await office.sellTickets();
 
     expect(order.tickets).toMatchObject([{status: 'checked_in'}]);
     expect(await office.listAuditActions(order.id)).toEqual(
@@ -27,8 +27,8 @@ describe('a paid order', () => {
 
   test('has a history with the newest change first', async () => {
     const office = await createBoxOffice(server);
-    const {id, tickets} = await office.sell({quantity: 2});
-    await office.scan(tickets[0].qrToken);
+    const {id, tickets} = await office.sellTickets({quantity: 2});
+    await office.scanTicket(tickets[0].qrToken);
 
     const {body} = await office.client.get(`/orders/${id}/history`);
 
@@ -42,7 +42,7 @@ describe('a paid order', () => {
 describe('a Ticket Taker', () => {
   async function getAsTicketTaker(buildUrl) {
     const office = await createBoxOffice(server);
-    const order = await office.sell();
+    const order = await office.sellTickets();
     const client = await office.signInAs('ticket_taker');
     return (await client.get(buildUrl(order))).body;
   }

@@ -21,7 +21,7 @@ describe.each(PROCESSOR_NAMES)('on %s', psp => {
   test('a reader payment pays the order with one charge', async () => {
     const {office, orderId} = await createOrder(psp);
 
-    expect(await office.pay(orderId)).toMatchObject({
+    expect(await office.payOrder(orderId)).toMatchObject({
       status: 'succeeded',
       cardLast4: expect.stringMatching(/^\d{4}$/),
       payable: {status: 'paid', amountDueCents: 0},
@@ -31,7 +31,7 @@ describe.each(PROCESSOR_NAMES)('on %s', psp => {
 
   test('manual entry pays the order with one charge', async () => {
     const {office, orderId} = await createOrder(psp);
-    const {id} = await office.pay(orderId, MANUAL);
+    const {id} = await office.payOrder(orderId, MANUAL);
 
     await confirmPayment(office, id, createFakeCardToken('approve'));
 
@@ -41,7 +41,7 @@ describe.each(PROCESSOR_NAMES)('on %s', psp => {
 
   test("a declined card gives the processor's message and leaves the order pending", async () => {
     const {office, orderId} = await createOrder(psp);
-    const {id} = await office.pay(orderId, MANUAL);
+    const {id} = await office.payOrder(orderId, MANUAL);
 
     const cardToken = createFakeCardToken('decline');
     const {body} = await confirmPayment(office, id, cardToken);
@@ -56,9 +56,9 @@ describe.each(PROCESSOR_NAMES)('on %s', psp => {
   test('a valid card after a decline pays the same order', async () => {
     const {office, orderId} = await createOrder(psp);
     office.merchant.configureNext({readerOutcome: 'decline'});
-    await office.pay(orderId);
+    await office.payOrder(orderId);
 
-    await office.pay(orderId);
+    await office.payOrder(orderId);
 
     expect(await office.getOrder(orderId)).toMatchObject({
       status: 'paid',
@@ -69,16 +69,16 @@ describe.each(PROCESSOR_NAMES)('on %s', psp => {
   test('changing the method cancels the waiting reader payment', async () => {
     const {office, orderId} = await createOrder(psp);
     office.merchant.configureNext({readerOutcome: 'wait'});
-    const {id} = await office.pay(orderId);
+    const {id} = await office.payOrder(orderId);
 
-    await office.pay(orderId, MANUAL);
+    await office.payOrder(orderId, MANUAL);
 
     expect((await office.getPayment(id)).failureCode).toBe('cancelled');
   });
 
   test('a repeated confirmation charges once', async () => {
     const {office, orderId} = await createOrder(psp);
-    const {id} = await office.pay(orderId, MANUAL);
+    const {id} = await office.payOrder(orderId, MANUAL);
     const cardToken = createFakeCardToken('approve');
     const options = {idempotencyKey: 'confirmation-1'};
 
@@ -103,7 +103,7 @@ test('an amount below the minimum is refused before the reader starts', async ()
 describe('manual entry', () => {
   async function startManualEntry() {
     const {office, orderId} = await createOrder();
-    const payment = await office.pay(orderId, MANUAL);
+    const payment = await office.payOrder(orderId, MANUAL);
     const {pathname} = new URL(payment.cardFormUrl);
     const getForm = () => server.createClient().get(pathname);
     return {office, orderId, payment, getForm};

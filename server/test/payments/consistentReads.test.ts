@@ -10,7 +10,7 @@ const server = useTestServer();
 async function createRacingPayment() {
   const office = await createBoxOffice(server);
   office.merchant.configureNext({readerOutcome: 'wait'});
-  const payment = await office.pay((await office.createOrder()).id);
+  const payment = await office.payOrder((await office.createOrder()).id);
   office.merchant.approvePayment(payment.id);
   const db = {
     async query(statement) {

@@ -29,7 +29,7 @@ describe('the selected reader', () => {
     await selectReader(office.client, south.id);
     const {id} = await office.createOrder();
 
-    const payment = await office.pay(id, {method: 'card_present'});
+    const payment = await office.payOrder(id, {method: 'card_present'});
 
     expect(payment.readerId).toBe(south.id);
   });
@@ -76,7 +76,7 @@ describe("a reader with another order's payment", () => {
   async function occupyReader() {
     const office = await createBoxOffice(server);
     office.merchant.configureNext({readerOutcome: 'wait'});
-    const firstPayment = await office.pay((await office.createOrder()).id);
+    const firstPayment = await office.payOrder((await office.createOrder()).id);
     return {office, firstPayment, secondOrder: await office.createOrder()};
   }
 
@@ -93,7 +93,7 @@ describe("a reader with another order's payment", () => {
     const {office, firstPayment, secondOrder} = await occupyReader();
     office.merchant.approvePayment(firstPayment.id);
 
-    expect((await office.pay(secondOrder.id)).status).toBe('succeeded');
+    expect((await office.payOrder(secondOrder.id)).status).toBe('succeeded');
   });
 
   test('is freed after three minutes without a card', async () => {
@@ -116,7 +116,7 @@ test.each(['reader_offline', 'reader_busy'])(
     const office = await createBoxOffice(server);
     office.merchant.configureNext({readerOutcome});
 
-    const payment = await office.pay((await office.createOrder()).id);
+    const payment = await office.payOrder((await office.createOrder()).id);
 
     expect(payment.failureCode).toBe(readerOutcome);
   },

@@ -77,7 +77,7 @@ describe.each(PROCESSOR_NAMES)(
 
     test("when the processor's answer to manual entry is lost", async () => {
       const {office, orderId} = await createOrder(psp);
-      const {id} = await office.pay(orderId, {method: 'manual_card'});
+      const {id} = await office.payOrder(orderId, {method: 'manual_card'});
       office.merchant.configureNext({fault: 'drop_response'});
       await office.client.post(`/payment-intents/${id}/confirm`, {
         cardToken: createFakeCardToken('approve'),
@@ -105,7 +105,7 @@ describe('when the processor refuses the first request unread', () => {
 test('a charge is refunded when a resend was refused before the first send was answered', async () => {
   const {office, orderId} = await createOrder('paypal');
   office.merchant.configureNext({readerOutcome: 'reader_busy'});
-  const {id, amountCents} = await office.pay(orderId);
+  const {id, amountCents} = await office.payOrder(orderId);
   await server.query('UPDATE payments SET send_count = 2 WHERE id = $1', [id]);
   await server.runJobs('reconcile_payment');
 
@@ -122,7 +122,7 @@ describe('a payment with an unknown outcome', () => {
   async function loseProcessor() {
     const {office, orderId} = await createOrder('paypal');
     office.merchant.configureNext({readerOutcome: 'wait'});
-    const {id: paymentId} = await office.pay(orderId);
+    const {id: paymentId} = await office.payOrder(orderId);
     office.merchant.configure({fault: 'outage'});
     const restoreProcessor = () => office.merchant.configure({fault: null});
     return {office, orderId, paymentId, restoreProcessor};

@@ -9,7 +9,11 @@ const OPTIONS = {event: {refundNeedsApproval: true}};
 async function createRequestedRefund(request?) {
   const sale = await createSale(OPTIONS);
   const operator = await sale.office.signInAs('box_office');
-  const refund = await sale.office.refund(sale.order.id, request, operator);
+  const refund = await sale.office.refundOrder(
+    sale.order.id,
+    request,
+    operator,
+  );
   return {...sale, operator, refund};
 }
 
@@ -23,7 +27,7 @@ test.each([
   const user = await office.signInAs(role);
 
   const quote = await office.quoteRefund(order.id, {}, user);
-  const refund = await office.refund(order.id, {}, user);
+  const refund = await office.refundOrder(order.id, {}, user);
 
   expect(quote.needsApproval).toBe(expectedStatus === 'requested');
   expect(refund.status).toBe(expectedStatus);
@@ -34,7 +38,7 @@ test('an event without the approval setting processes every refund', async () =>
 
   const operator = await office.signInAs('box_office');
 
-  expect((await office.refund(order.id, {}, operator)).status).toBe(
+  expect((await office.refundOrder(order.id, {}, operator)).status).toBe(
     'processed',
   );
 });
@@ -109,7 +113,7 @@ test('two amounts that complete the total refund the tickets on the last approva
   const {office, order, refund} = await createRequestedRefund({
     amountCents: 2000,
   });
-  await office.refund(order.id, {amountCents: 3000});
+  await office.refundOrder(order.id, {amountCents: 3000});
   expect(await office.listTicketStatuses(order.id)).toEqual(['valid']);
 
   await office.postDecision(refund.id, 'approve');
@@ -120,7 +124,7 @@ test('two amounts that complete the total refund the tickets on the last approva
 test('the approver sees that the ticket was used after the request', async () => {
   const {office, order, ticket, operator} = await createRequestedRefund();
 
-  const {checkedInAt} = await office.scan(ticket.qrToken);
+  const {checkedInAt} = await office.scanTicket(ticket.qrToken);
 
   expect(await office.listApprovals()).toMatchObject([
     {
@@ -147,7 +151,7 @@ test('the list is paged, oldest first', async () => {
     amountCents: 1,
   });
   for (let amountCents = 2; amountCents <= PAGE_SIZE + 1; amountCents++) {
-    await office.refund(order.id, {amountCents}, operator);
+    await office.refundOrder(order.id, {amountCents}, operator);
   }
   const url = `/events/${office.eventId}/refunds?status=requested`;
 

@@ -16,7 +16,11 @@ async function createRequestedRefund() {
     event: {refundNeedsApproval: true},
   });
   const operator = await office.signInAs('box_office');
-  const {id} = await office.refund(order.id, {amountCents: 2000}, operator);
+  const {id} = await office.refundOrder(
+    order.id,
+    {amountCents: 2000},
+    operator,
+  );
   return {office, id, supervisor: await office.signInAs('supervisor')};
 }
 
@@ -63,7 +67,7 @@ test('an approval and a denial give one outcome', REPEATS, async () => {
 test('two retries of a failed refund pay once', REPEATS, async () => {
   const {office, order} = await createSale();
   office.merchant.configureNext({refundOutcome: 'fail'});
-  const {id} = await office.refund(order.id, {amountCents: 2000});
+  const {id} = await office.refundOrder(order.id, {amountCents: 2000});
 
   const statuses = await listStatuses([
     office.postDecision(id, 'retry', {destination: 'card'}),
@@ -76,7 +80,9 @@ test('two retries of a failed refund pay once', REPEATS, async () => {
 
 test("a refund's voucher pays for one of two orders", REPEATS, async () => {
   const {office, order} = await createSale();
-  const {voucherCode} = await office.refund(order.id, {destination: 'voucher'});
+  const {voucherCode} = await office.refundOrder(order.id, {
+    destination: 'voucher',
+  });
   const orders = [await office.createOrder(), await office.createOrder()];
 
   const statuses = await listStatuses(
@@ -112,8 +118,8 @@ test('a scan during a refund is recorded or refused', REPEATS, async () => {
   const {office, order, ticket} = await createSale();
 
   const [scan] = await Promise.all([
-    office.scan(ticket.qrToken),
-    office.refund(order.id, {destination: 'voucher'}),
+    office.scanTicket(ticket.qrToken),
+    office.refundOrder(order.id, {destination: 'voucher'}),
   ]);
 
   expect(scan.result).toBeOneOf(['valid', 'refunded']);
@@ -127,7 +133,7 @@ test('a scan during an exchange admits once', REPEATS, async () => {
   const ticketTypeId = await office.addTicketType();
 
   const [oldScan] = await Promise.all([
-    office.scan(ticket.qrToken),
+    office.scanTicket(ticket.qrToken),
     office.client.post(`/tickets/${ticket.id}/exchanges`, {
       ticketTypeId,
       expectedDifferenceCents: 0,
@@ -135,7 +141,7 @@ test('a scan during an exchange admits once', REPEATS, async () => {
   ]);
 
   const {tickets} = await office.getOrder(order.id);
-  const newScan = await office.scan(tickets[1].qrToken);
+  const newScan = await office.scanTicket(tickets[1].qrToken);
   expect([oldScan.result, newScan.result]).toBeOneOf([
     ['valid', 'already_checked_in'],
     ['exchanged', 'valid'],
@@ -147,7 +153,9 @@ test('opposite exchanges do not deadlock', REPEATS, async () => {
   const typeIds = [office.ticketTypeId, await office.addTicketType()];
   const orders = [];
   for (const ticketTypeId of typeIds) {
-    orders.push(await office.sell({lines: [{ticketTypeId, quantity: 1}]}));
+    orders.push(
+      await office.sellTickets({lines: [{ticketTypeId, quantity: 1}]}),
+    );
   }
 
   const statuses = await listStatuses([

@@ -10,7 +10,7 @@ async function refundTicket(psp, settings) {
   const sale = await createSale({psp}, {quantity: 2});
   const {office, order, ticket} = sale;
   office.merchant.configure(settings);
-  const refund = await office.refund(order.id, {ticketIds: [ticket.id]});
+  const refund = await office.refundOrder(order.id, {ticketIds: [ticket.id]});
   office.merchant.configure({refundOutcome: 'succeed', fault: null});
   return {...sale, refund};
 }
@@ -108,7 +108,7 @@ describe.each(PROCESSOR_NAMES)('at %s', psp => {
     const office = await createOffice({psp});
     const order = await office.createOrder();
     office.merchant.configureNext({readerOutcome: 'wait'});
-    const payment = await office.pay(order.id);
+    const payment = await office.payOrder(order.id);
     await office.expireOrder(order.id);
     await server.runJobs('reconcile_payment');
     expect((await office.getOrder(order.id)).status).toBe('failed');
@@ -127,8 +127,8 @@ describe.each(PROCESSOR_NAMES)('at %s', psp => {
     const office = await createOffice({psp});
     const order = await office.createOrder();
     office.merchant.configureNext({readerOutcome: 'wait'});
-    const readerPayment = await office.pay(order.id);
-    const {id} = await office.pay(order.id, {method: 'manual_card'});
+    const readerPayment = await office.payOrder(order.id);
+    const {id} = await office.payOrder(order.id, {method: 'manual_card'});
     await office.client.post(`/payment-intents/${id}/confirm`, {
       cardToken: createFakeCardToken('approve'),
     });
@@ -174,7 +174,7 @@ test('a ticket scanned before the processor answers is refunded and shown as use
   const {office, ticket, refund} = await refundTicket('stripe', {
     fault: 'outage',
   });
-  const {checkedInAt} = await office.scan(ticket.qrToken);
+  const {checkedInAt} = await office.scanTicket(ticket.qrToken);
 
   await office.reconcileRefunds();
 
@@ -182,7 +182,7 @@ test('a ticket scanned before the processor answers is refunded and shown as use
     status: 'processed',
     tickets: [{checkedInAt}],
   });
-  expect((await office.scan(ticket.qrToken)).result).toBe('refunded');
+  expect((await office.scanTicket(ticket.qrToken)).result).toBe('refunded');
 });
 
 test('a request returns while the processor hangs', async () => {
@@ -202,7 +202,7 @@ describe('a failed refund', () => {
     const order = await office.sellWithVoucher(3000);
     office.merchant.configureNext(FAILURE);
 
-    const refund = await office.refund(order.id);
+    const refund = await office.refundOrder(order.id);
 
     expect(refund.parts).toMatchObject([
       {destination: 'card', status: 'failed'},
@@ -216,7 +216,7 @@ describe('a failed refund', () => {
     const office = await createOffice();
     const order = await office.sellWithVoucher(3000);
     office.merchant.configureNext(FAILURE);
-    const {id, voucherCode} = await office.refund(order.id);
+    const {id, voucherCode} = await office.refundOrder(order.id);
 
     await office.postDecision(id, 'retry', {destination: 'voucher'});
 
@@ -226,7 +226,7 @@ describe('a failed refund', () => {
 
   test('cannot be retried above what is refundable by then', async () => {
     const {office, order, refund} = await refundTicket('stripe', FAILURE);
-    await office.refund(order.id, {amountCents: 6000});
+    await office.refundOrder(order.id, {amountCents: 6000});
 
     const {body} = await office.postDecision(refund.id, 'retry', {
       destination: 'card',
@@ -252,7 +252,7 @@ describe('a failed refund', () => {
   test("leaves the approvers' list when another refund pays for its ticket", async () => {
     const {office, order, ticket} = await refundTicket('stripe', FAILURE);
 
-    await office.refund(order.id, {
+    await office.refundOrder(order.id, {
       destination: 'voucher',
       ticketIds: [ticket.id],
     });
@@ -275,7 +275,7 @@ describe('a failed refund', () => {
     const office = await createOffice();
     const order = await office.createOrder();
     office.merchant.configureNext({readerOutcome: 'wait', ...FAILURE});
-    const payment = await office.pay(order.id);
+    const payment = await office.payOrder(order.id);
     await office.expireOrder(order.id);
     office.merchant.approvePayment(payment.id);
     await server.runJobs('reconcile_payment');

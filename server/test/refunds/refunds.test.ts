@@ -8,7 +8,7 @@ describe.each(PROCESSOR_NAMES)('a card refund at %s', psp => {
   test('in full returns the charge, the tickets and the stock', async () => {
     const {office, order} = await createSale({psp}, {quantity: 2});
 
-    const refund = await office.refund(order.id);
+    const refund = await office.refundOrder(order.id);
 
     expect(refund).toMatchObject({status: 'processed', amountCents: 10000});
     expect(office.listRefundedAmounts()).toEqual([10000]);
@@ -22,7 +22,7 @@ describe.each(PROCESSOR_NAMES)('a card refund at %s', psp => {
   test('of an amount leaves the tickets valid', async () => {
     const {office, order} = await createSale({psp});
 
-    await office.refund(order.id, {amountCents: 1250});
+    await office.refundOrder(order.id, {amountCents: 1250});
 
     expect(office.listRefundedAmounts()).toEqual([1250]);
     expect(await office.getOrder(order.id)).toMatchObject({
@@ -40,7 +40,7 @@ describe('selected tickets', () => {
     });
     await office.addPromoCode({code: 'TEN', kind: 'percent', value: 10});
     const photoTypeId = await office.addTicketType({priceCents: 6500});
-    const order = await office.sell({
+    const order = await office.sellTickets({
       promoCode: 'TEN',
       lines: [
         {ticketTypeId: office.ticketTypeId, quantity: 2},
@@ -48,7 +48,7 @@ describe('selected tickets', () => {
       ],
     });
 
-    await office.refund(order.id, {ticketIds: [order.tickets[2].id]});
+    await office.refundOrder(order.id, {ticketIds: [order.tickets[2].id]});
 
     expect(office.listRefundedAmounts()).toEqual([6655]);
     expect(await office.listTicketStatuses(order.id)).toEqual([
@@ -60,9 +60,9 @@ describe('selected tickets', () => {
 
   test('refund at most the refundable amount', async () => {
     const {office, order, ticket} = await createSale({}, {quantity: 2});
-    await office.refund(order.id, {amountCents: 6000});
+    await office.refundOrder(order.id, {amountCents: 6000});
 
-    const refund = await office.refund(order.id, {ticketIds: [ticket.id]});
+    const refund = await office.refundOrder(order.id, {ticketIds: [ticket.id]});
 
     expect(refund.amountCents).toBe(4000);
     expect((await office.getOrder(order.id)).status).toBe('refunded');
@@ -71,14 +71,14 @@ describe('selected tickets', () => {
   test('can no longer be checked in', async () => {
     const {office, order, ticket} = await createSale();
 
-    await office.refund(order.id, {ticketIds: [ticket.id]});
+    await office.refundOrder(order.id, {ticketIds: [ticket.id]});
 
-    expect((await office.scan(ticket.qrToken)).result).toBe('refunded');
+    expect((await office.scanTicket(ticket.qrToken)).result).toBe('refunded');
   });
 
   test('cannot be refunded twice', async () => {
     const {office, order, ticket} = await createSale({}, {quantity: 2});
-    await office.refund(order.id, {ticketIds: [ticket.id]});
+    await office.refundOrder(order.id, {ticketIds: [ticket.id]});
 
     const {body} = await office.postRefund(order.id, {ticketIds: [ticket.id]});
 
@@ -87,7 +87,7 @@ describe('selected tickets', () => {
 
   test('must belong to the order', async () => {
     const {office, ticket} = await createSale();
-    const {id} = await office.sell();
+    const {id} = await office.sellTickets();
 
     const {body} = await office.postRefund(id, {ticketIds: [ticket.id]});
 
@@ -108,7 +108,7 @@ describe('selected tickets', () => {
 describe('amounts', () => {
   test('one above the limit is refused with the limit', async () => {
     const {office, order} = await createSale();
-    await office.refund(order.id, {amountCents: 2000});
+    await office.refundOrder(order.id, {amountCents: 2000});
 
     const {body} = await office.postRefund(order.id, {amountCents: 3001});
 
@@ -120,9 +120,9 @@ describe('amounts', () => {
 
   test('the one that completes the total refunds the tickets', async () => {
     const {office, order} = await createSale();
-    await office.refund(order.id, {amountCents: 2000});
+    await office.refundOrder(order.id, {amountCents: 2000});
 
-    await office.refund(order.id, {amountCents: 3000});
+    await office.refundOrder(order.id, {amountCents: 3000});
 
     expect(await office.getOrder(order.id)).toMatchObject({
       status: 'refunded',
@@ -132,7 +132,7 @@ describe('amounts', () => {
 
   test('a refund that differs from the confirmed amount is refused', async () => {
     const {office, order} = await createSale();
-    await office.refund(order.id, {amountCents: 2000});
+    await office.refundOrder(order.id, {amountCents: 2000});
 
     const {body} = await office.postRefund(order.id, {
       expectedAmountCents: 5000,
@@ -154,7 +154,7 @@ describe('amounts', () => {
 
   test('a refunded order has nothing to refund', async () => {
     const {office, order} = await createSale();
-    await office.refund(order.id);
+    await office.refundOrder(order.id);
 
     const {body} = await office.postRefund(order.id);
 
@@ -165,7 +165,7 @@ describe('amounts', () => {
     const office = await createOffice();
     const {code} = await office.addVoucher(3000);
     const {id} = await office.createOrder();
-    await office.pay(id, {method: 'voucher', voucherCode: code});
+    await office.payOrder(id, {method: 'voucher', voucherCode: code});
 
     const {body} = await office.postRefund(id, {amountCents: 3000});
 
@@ -178,7 +178,7 @@ describe('free tickets', () => {
     const office = await createOffice({ticketType: {priceCents: 0}});
     const {id} = await office.createOrder();
 
-    const refund = await office.refund(id, {destination: 'voucher'});
+    const refund = await office.refundOrder(id, {destination: 'voucher'});
 
     expect(refund).toMatchObject({
       status: 'processed',
@@ -192,14 +192,14 @@ describe('free tickets', () => {
   test('stay valid when only the paid ticket is selected', async () => {
     const office = await createOffice();
     const freeTypeId = await office.addTicketType({priceCents: 0});
-    const order = await office.sell({
+    const order = await office.sellTickets({
       lines: [office.ticketTypeId, freeTypeId].map(ticketTypeId => ({
         ticketTypeId,
         quantity: 1,
       })),
     });
 
-    await office.refund(order.id, {ticketIds: [order.tickets[0].id]});
+    await office.refundOrder(order.id, {ticketIds: [order.tickets[0].id]});
 
     expect(await office.getOrder(order.id)).toMatchObject({
       status: 'partially_refunded',
@@ -223,7 +223,7 @@ test('a repeated Idempotency-Key returns the first refund', async () => {
 
 test("the order's history shows the amount, the tickets and the reason", async () => {
   const {office, order} = await createSale();
-  await office.refund(order.id, {reason: 'Wrong day'});
+  await office.refundOrder(order.id, {reason: 'Wrong day'});
 
   const {body} = await office.client.get(`/orders/${order.id}/history`);
 

@@ -7,7 +7,7 @@ const {createOffice, createSale, listRecipients} = useAfterSaleServer();
 test('a partial refund issues a voucher that a lookup finds', async () => {
   const {office, order} = await createSale({}, {quantity: 2});
 
-  const {voucherCode} = await office.refund(order.id, {
+  const {voucherCode} = await office.refundOrder(order.id, {
     destination: 'voucher',
     amountCents: 3000,
   });
@@ -21,14 +21,14 @@ test('the voucher is e-mailed to the customer', async () => {
   const email = 'ana@example.com';
   const {office, order} = await createSale({}, {customerEmail: email});
 
-  const refund = await office.refund(order.id, {destination: 'voucher'});
+  const refund = await office.refundOrder(order.id, {destination: 'voucher'});
 
   expect(await listRecipients(refund.voucherCode)).toEqual([email]);
 });
 
 test('the voucher can be e-mailed to a typed address', async () => {
   const {office, order} = await createSale();
-  const {id, voucherCode} = await office.refund(order.id, {
+  const {id, voucherCode} = await office.refundOrder(order.id, {
     destination: 'voucher',
   });
 
@@ -50,7 +50,7 @@ test('a card refund of a mixed order returns the voucher share as a voucher', as
   ];
 
   const quote = await office.quoteRefund(order.id);
-  const refund = await office.refund(order.id);
+  const refund = await office.refundOrder(order.id);
 
   expect(quote.shares).toMatchObject(shares);
   expect(refund).toMatchObject({status: 'processed', parts: shares});
@@ -61,7 +61,7 @@ test('an online order refunds only to a voucher', async () => {
   const office = await createOffice();
   const order = await office.addOnlineOrder(4500);
 
-  const refund = await office.refund(order.id, {destination: 'card'});
+  const refund = await office.refundOrder(order.id, {destination: 'card'});
 
   expect(refund.destination).toBe('voucher');
   expect((await office.getVoucher(refund.voucherCode)).balanceCents).toBe(4500);
@@ -69,7 +69,7 @@ test('an online order refunds only to a voucher', async () => {
 
 test('a refund without a voucher has none to e-mail', async () => {
   const {office, order} = await createSale();
-  const {id} = await office.refund(order.id);
+  const {id} = await office.refundOrder(order.id);
 
   const {body} = await office.client.post(`/refunds/${id}/voucher-emails`, {
     email: 'leo@example.com',

@@ -80,7 +80,7 @@ describe('the audit log', () => {
 
   test("lists only the organization's operators", async () => {
     const other = await createBoxOffice(server);
-    await other.sell();
+    await other.sellTickets();
 
     const {body} = await other.client.get(
       `/organizations/${other.orgId}/audit-operators`,

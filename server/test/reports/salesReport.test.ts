@@ -78,7 +78,7 @@ describe('a day with every kind of transaction', () => {
 
 test('counts a sale on its day and hour in the time zone of the event', async () => {
   const office = await createBoxOffice(server);
-  const {id} = await office.sell();
+  const {id} = await office.sellTickets();
   await server.query(
     `UPDATE orders SET paid_at = '2027-07-11T06:30Z' WHERE id = $1`,
     [id],
@@ -95,7 +95,7 @@ test('counts a sale on its day and hour in the time zone of the event', async ()
 
 test('reports zeros for a period without sales', async () => {
   const office = await createBoxOffice(server);
-  await office.sell();
+  await office.sellTickets();
 
   expect(await getReport(office, 'to=2000-01-01')).toMatchObject({
     totals: {netCents: 0},
@@ -107,7 +107,7 @@ test('reports zeros for a period without sales', async () => {
 
 test('charges a refund to the operator who requested it', async () => {
   const office = await createBoxOffice(server);
-  const order = await office.sell();
+  const order = await office.sellTickets();
   const supervisor = await office.signInAs('supervisor');
   await supervisor.post(`/orders/${order.id}/refunds`, {
     destination: 'voucher',
@@ -126,7 +126,7 @@ test('keeps inclusive tax apart from added tax', async () => {
     event: {taxMode: 'inclusive', taxRate: 0.1},
     ticketType: {priceCents: 5500},
   });
-  await office.sell();
+  await office.sellTickets();
 
   expect((await getReport(office)).breakdown).toMatchObject({
     includedTaxCents: 500,

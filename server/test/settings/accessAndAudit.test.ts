@@ -78,7 +78,7 @@ async function createChanges() {
 async function collectStatuses(client, requests) {
   const statuses = new Set();
   for (const request of requests) {
-    statuses.add((await client.send(...request)).status);
+    statuses.add((await client.sendRequest(...request)).status);
   }
   return [...statuses];
 }
@@ -144,7 +144,7 @@ describe('settings audit', () => {
     const setupEntryCount = (await office.listAuditEntries()).length;
 
     for (const request of Object.values(changes)) {
-      await expectSuccess(office.client.send(...request));
+      await expectSuccess(office.client.sendRequest(...request));
     }
 
     expect(

@@ -166,6 +166,6 @@ describe('event settings', () => {
 
     await setArchived(office, false);
 
-    expect(await office.sell()).toMatchObject({status: 'paid'});
+    expect(await office.sellTickets()).toMatchObject({status: 'paid'});
   });
 });

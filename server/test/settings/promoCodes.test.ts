@@ -24,18 +24,19 @@ async function createPromoCode(fields = {}) {
 
 describe('promo code settings', () => {
   test('a new code discounts a sale', async () => {
-    const {sell} = await createPromoCode({code: ' fan-10 '});
+    const {sellTickets} = await createPromoCode({code: ' fan-10 '});
 
-    expect(await sell({promoCode: 'FAN10'})).toMatchObject({
+    expect(await sellTickets({promoCode: 'FAN10'})).toMatchObject({
       billing: {totals: {totalCents: 4500}},
     });
   });
 
   test('an update without usesLeft does not restore spent uses', async () => {
-    const {client, itemPath, sell, listPromoCodes} = await createPromoCode({
-      usesLeft: 5,
-    });
-    await sell({promoCode: 'FAN10'});
+    const {client, itemPath, sellTickets, listPromoCodes} =
+      await createPromoCode({
+        usesLeft: 5,
+      });
+    await sellTickets({promoCode: 'FAN10'});
 
     await expectSuccess(client.put(itemPath, {...PROMO_CODE, value: 20}));
 
@@ -84,8 +85,8 @@ describe('promo code settings', () => {
   });
 
   test('a used code cannot be deleted', async () => {
-    const {client, itemPath, sell} = await createPromoCode();
-    await sell({promoCode: 'FAN10'});
+    const {client, itemPath, sellTickets} = await createPromoCode();
+    await sellTickets({promoCode: 'FAN10'});
 
     expect(await client.delete(itemPath)).toMatchObject({
       status: 409,

@@ -51,8 +51,8 @@ describe('ticket type settings', () => {
   });
 
   test('refuses stock below the sold and reserved count', async () => {
-    const {client, itemPath, sell, createOrder} = await createOffice();
-    await sell({quantity: 2});
+    const {client, itemPath, sellTickets, createOrder} = await createOffice();
+    await sellTickets({quantity: 2});
     await createOrder();
 
     expect(await client.patch(itemPath, {stock: 2})).toMatchObject({
@@ -62,8 +62,8 @@ describe('ticket type settings', () => {
   });
 
   test('accepts stock equal to the sold count', async () => {
-    const {client, itemPath, sell, listOnSale} = await createOffice();
-    await sell({quantity: 2});
+    const {client, itemPath, sellTickets, listOnSale} = await createOffice();
+    await sellTickets({quantity: 2});
 
     await expectSuccess(client.patch(itemPath, {stock: 2}));
 
@@ -71,8 +71,8 @@ describe('ticket type settings', () => {
   });
 
   test('leaves a sold order at its price', async () => {
-    const {client, itemPath, sell, getOrder} = await createOffice();
-    const order = await sell();
+    const {client, itemPath, sellTickets, getOrder} = await createOffice();
+    const order = await sellTickets();
 
     await expectSuccess(client.patch(itemPath, {priceCents: 12000}));
 
@@ -115,8 +115,8 @@ describe('ticket type settings', () => {
   });
 
   test('refuses to delete a ticket type that was sold', async () => {
-    const {client, itemPath, sell} = await createOffice();
-    await sell();
+    const {client, itemPath, sellTickets} = await createOffice();
+    await sellTickets();
 
     expect(await client.delete(itemPath)).toMatchObject({
       status: 409,
@@ -125,14 +125,17 @@ describe('ticket type settings', () => {
   });
 
   test('takes an archived ticket type off sale and keeps its tickets valid', async () => {
-    const {client, itemPath, sell, scan, listOnSale} = await createOffice();
-    const {tickets} = await sell();
+    const {client, itemPath, sellTickets, scanTicket, listOnSale} =
+      await createOffice();
+    const {tickets} = await sellTickets();
 
     await expectSuccess(
       client.put(`${itemPath}/archive-state`, {isArchived: true}),
     );
 
     expect(await listOnSale()).toEqual([]);
-    expect(await scan(tickets[0].qrToken)).toMatchObject({result: 'valid'});
+    expect(await scanTicket(tickets[0].qrToken)).toMatchObject({
+      result: 'valid',
+    });
   });
 });

@@ -20,7 +20,7 @@ test('a day without sales is all zeros', async () => {
 test('selling 10000 and refunding 3000 nets 7000', async () => {
   const {office, order} = await createSale({}, {quantity: 2});
 
-  await office.refund(order.id, {amountCents: 3000});
+  await office.refundOrder(order.id, {amountCents: 3000});
 
   expect(await office.getSummary()).toMatchObject({
     netCents: 7000,
@@ -37,7 +37,7 @@ test('exchanges change the net, but not transactions or refunds', async () => {
 
   await office.exchangeToPrice(order.tickets[0].id, 4500);
   const {id} = await office.exchangeToPrice(order.tickets[1].id, 7000);
-  await office.pay(order.id, {exchangeId: id});
+  await office.payOrder(order.id, {exchangeId: id});
 
   expect(await office.getSummary()).toMatchObject({
     netCents: 11500,
@@ -51,7 +51,7 @@ test('exchanges change the net, but not transactions or refunds', async () => {
 test('a refund that spans payments counts once', async () => {
   const office = await createOffice();
 
-  await office.refund((await office.sellWithVoucher(3000)).id);
+  await office.refundOrder((await office.sellWithVoucher(3000)).id);
 
   expect(await office.getSummary()).toMatchObject({
     refundsCents: 5000,
@@ -65,7 +65,7 @@ test('unpaid orders, unpaid exchanges and pending refunds do not count', async (
 
   await office.createOrder();
   await office.exchangeToPrice(ticket.id, 7000);
-  await office.refund(order.id, {amountCents: 1000});
+  await office.refundOrder(order.id, {amountCents: 1000});
 
   expect(await office.getSummary()).toMatchObject({
     netCents: 5000,
@@ -76,7 +76,7 @@ test('unpaid orders, unpaid exchanges and pending refunds do not count', async (
 test('an imported sale does not count, but its refund at the counter does', async () => {
   const office = await createOffice();
 
-  await office.refund((await office.addOnlineOrder(4000)).id);
+  await office.refundOrder((await office.addOnlineOrder(4000)).id);
 
   expect(await office.getSummary()).toMatchObject({
     netCents: -4000,
@@ -91,7 +91,7 @@ test('the top five ticket types are ranked, and all tickets are counted', async 
     const ticketTypeId = await office.addTicketType({name: `Tier ${quantity}`});
     lines.push({ticketTypeId, quantity});
   }
-  await office.sell({lines});
+  await office.sellTickets({lines});
 
   const {ticketCount, topTicketTypes} = await office.getSummary();
 
@@ -106,7 +106,7 @@ describe("the event's day", () => {
   async function sellAt(timezone, ...times) {
     const office = await createOffice({event: {timezone}});
     for (const time of times) {
-      const {id} = await office.sell();
+      const {id} = await office.sellTickets();
       await server.query('UPDATE orders SET paid_at = $2 WHERE id = $1', [
         id,
         time,

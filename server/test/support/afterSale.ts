@@ -61,12 +61,12 @@ export function addAfterSaleSteps(server, office) {
   async function sellWithVoucher(voucherCents, cart?) {
     const {code} = await office.addVoucher(voucherCents);
     const {id} = await office.createOrder(cart);
-    const {payable} = await office.pay(id, {
+    const {payable} = await office.payOrder(id, {
       method: 'voucher',
       voucherCode: code,
     });
     if (payable.status === 'pending') {
-      await office.pay(id);
+      await office.payOrder(id);
     }
     return office.getOrder(id);
   }
@@ -110,7 +110,7 @@ export function addAfterSaleSteps(server, office) {
   return {
     ...office,
     postRefund,
-    refund: (orderId, request?, sender?) =>
+    refundOrder: (orderId, request?, sender?) =>
       expectSuccess(postRefund(orderId, request, sender)),
     quoteRefund: (orderId, request = {}, sender = client) =>
       expectSuccess(
@@ -164,7 +164,7 @@ export function useAfterSaleServer() {
   /** Returns a new box office and its first paid order. */
   async function createSale(options?, cart?) {
     const office = await createOffice(options);
-    const order = await office.sell(cart);
+    const order = await office.sellTickets(cart);
     return {office, order, ticket: order.tickets[0]};
   }
 

@@ -78,15 +78,15 @@ export async function createBoxOffice(
   const createOrder = (cart?) => expectSuccess(postOrder(cart));
 
   /** Starts a payment (by reader unless `request.method` is given) and polls it once. */
-  async function pay(orderId, request?) {
+  async function payOrder(orderId, request?) {
     const payment = await expectSuccess(postPayment(orderId, request));
     return getPayment(payment.id);
   }
 
   /** Returns the paid order. */
-  async function sell(cart?) {
+  async function sellTickets(cart?) {
     const {id} = await createOrder(cart);
-    await pay(id);
+    await payOrder(id);
     const order = await getOrder(id);
     expect(order.status).toBe('paid');
     return order;
@@ -141,7 +141,7 @@ export async function createBoxOffice(
       expectSuccess(
         client.get(`/organizations/${orgId}/vouchers?code=${code}`),
       ),
-    scan: (qrToken, scanId = randomUUID()) =>
+    scanTicket: (qrToken, scanId = randomUUID()) =>
       expectSuccess(
         client.post(`/events/${eventId}/check-ins`, {qrToken, scanId}),
       ),
@@ -149,8 +149,8 @@ export async function createBoxOffice(
     postOrder,
     createOrder,
     postPayment,
-    pay,
-    sell,
+    payOrder,
+    sellTickets,
     getOrder,
     getPayment,
     expireOrder,

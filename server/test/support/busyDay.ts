@@ -17,26 +17,26 @@ export async function createBusyDay(server) {
     event: {serviceFeeCents: 200, taxMode: 'additive', taxRate: 0.1},
   });
   const {client} = office;
-  const post = (url, body) => expectSuccess(client.post(url, body));
+  const postRequest = (url, body) => expectSuccess(client.post(url, body));
 
   async function payByVoucher(orderId, amountCents) {
     const {code} = await office.addVoucher(amountCents);
-    await office.pay(orderId, {method: 'voucher', voucherCode: code});
+    await office.payOrder(orderId, {method: 'voucher', voucherCode: code});
   }
 
   async function exchangeTicket(ticket, ticketType, request) {
-    return post(`/tickets/${ticket.id}/exchanges`, {
+    return postRequest(`/tickets/${ticket.id}/exchanges`, {
       ticketTypeId: await office.addTicketType(ticketType),
       ...request,
     });
   }
 
   await office.addPromoCode({code: 'TEN', kind: 'percent', value: 10});
-  const promoOrder = await office.sell({quantity: 2, promoCode: 'TEN'});
+  const promoOrder = await office.sellTickets({quantity: 2, promoCode: 'TEN'});
 
   const {id: mixedOrderId} = await office.createOrder();
   await payByVoucher(mixedOrderId, 2000);
-  await office.pay(mixedOrderId);
+  await office.payOrder(mixedOrderId);
   const mixedOrder = await office.getOrder(mixedOrderId);
 
   const upgrade = await exchangeTicket(
@@ -44,13 +44,13 @@ export async function createBusyDay(server) {
     {name: 'VIP', priceCents: 8000},
     {expectedDifferenceCents: 3300},
   );
-  await office.pay(promoOrder.id, {exchangeId: upgrade.id});
+  await office.payOrder(promoOrder.id, {exchangeId: upgrade.id});
   await exchangeTicket(
     mixedOrder.tickets[0],
     {name: 'Child', priceCents: 2000},
     {expectedDifferenceCents: -3300, destination: 'voucher'},
   );
-  await post(`/orders/${promoOrder.id}/refunds`, {
+  await postRequest(`/orders/${promoOrder.id}/refunds`, {
     destination: 'card',
     amountCents: 1000,
     reason: 'Panel cancelled',

@@ -29,13 +29,13 @@ export function createImporter(server, office) {
     return {status: response.statusCode, body: response.json()};
   }
 
-  const upload = file => expectSuccess(postFile(file));
+  const uploadFile = file => expectSuccess(postFile(file));
   const getImport = id => expectSuccess(client.get(`/imports/${id}`));
   const postCommit = id => client.post(`/imports/${id}/commit`);
 
   /** Returns the import with its first page of `rows`. */
-  async function preview(file, mappingChanges = {}) {
-    const {id, mapping} = await upload(file);
+  async function previewFile(file, mappingChanges = {}) {
+    const {id, mapping} = await uploadFile(file);
     await expectSuccess(
       client.post(`/imports/${id}/preview`, {...mapping, ...mappingChanges}),
     );
@@ -46,13 +46,13 @@ export function createImporter(server, office) {
     return {...(await getImport(id)), rows};
   }
 
-  async function commit(id) {
+  async function commitImport(id) {
     await expectSuccess(postCommit(id));
     await server.runJobs();
     return getImport(id);
   }
 
-  const importFile = async file => commit((await preview(file)).id);
+  const importFile = async file => commitImport((await previewFile(file)).id);
 
   async function listOrders(query = '') {
     const {items} = await expectSuccess(
@@ -65,10 +65,10 @@ export function createImporter(server, office) {
 
   return {
     postFile,
-    upload,
-    preview,
+    uploadFile,
+    previewFile,
     postCommit,
-    commit,
+    commitImport,
     getImport,
     importFile,
     listOrders,

@@ -55,7 +55,7 @@ async function startTestServer() {
 
   /** Sends a new Idempotency-Key unless `idempotencyKey` is given. */
   function createClient(token?: string) {
-    async function send(method, url, payload?, {idempotencyKey} = {}) {
+    async function sendRequest(method, url, payload?, {idempotencyKey} = {}) {
       const response = await app.inject({
         method,
         url,
@@ -71,12 +71,13 @@ async function startTestServer() {
     }
     return {
       token,
-      send,
-      get: url => send('GET', url),
-      post: (url, payload?, options?) => send('POST', url, payload, options),
-      patch: (url, payload) => send('PATCH', url, payload),
-      put: (url, payload) => send('PUT', url, payload),
-      delete: url => send('DELETE', url),
+      sendRequest,
+      get: url => sendRequest('GET', url),
+      post: (url, payload?, options?) =>
+        sendRequest('POST', url, payload, options),
+      patch: (url, payload) => sendRequest('PATCH', url, payload),
+      put: (url, payload) => sendRequest('PUT', url, payload),
+      delete: url => sendRequest('DELETE', url),
     };
   }
 

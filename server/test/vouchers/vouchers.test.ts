@@ -13,7 +13,7 @@ async function payByVoucher(balanceCents) {
   const office = await createBoxOffice(server);
   const {code} = await office.addVoucher(balanceCents);
   const {id: orderId} = await office.createOrder();
-  const payment = await office.pay(orderId, useVoucher(code));
+  const payment = await office.payOrder(orderId, useVoucher(code));
   return {office, code, orderId, payment};
 }
 
@@ -34,7 +34,7 @@ describe('a voucher payment', () => {
   test('leaves the remainder to a card', async () => {
     const {office, orderId} = await payByVoucher(3000);
 
-    expect(await office.pay(orderId)).toMatchObject({
+    expect(await office.payOrder(orderId)).toMatchObject({
       amountCents: 2000,
       payable: {status: 'paid'},
     });
@@ -44,7 +44,7 @@ describe('a voucher payment', () => {
     const {office, orderId} = await payByVoucher(3000);
     const {code} = await office.addVoucher(9000);
 
-    expect(await office.pay(orderId, useVoucher(code))).toMatchObject({
+    expect(await office.payOrder(orderId, useVoucher(code))).toMatchObject({
       amountCents: 2000,
       payable: {status: 'paid'},
     });
@@ -53,7 +53,7 @@ describe('a voucher payment', () => {
   test('is returned when the card for the remainder is abandoned', async () => {
     const {office, code, orderId} = await payByVoucher(3000);
     office.merchant.configureNext({readerOutcome: 'wait'});
-    await office.pay(orderId);
+    await office.payOrder(orderId);
 
     await office.expireOrder(orderId);
 
