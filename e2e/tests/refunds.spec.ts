@@ -4,6 +4,7 @@ import {
   createMixedOrder,
   createSale,
   enterRefundAmount,
+  openOrder,
   openRefundForm,
   type Sale,
 } from '../support/afterSale.ts';
@@ -140,6 +141,22 @@ test('a refund that the bank holds completes on screen by itself', async ({
   await server.post('/dev/jobs/reconcile_refund/run', {refundId});
 
   await expect(app.getText('Refund complete')).toBeVisible();
+});
+
+test('a refund that the bank returns later shows as failed on its order', async ({
+  app,
+  server,
+}) => {
+  const sale = await createSale(server);
+  const {id: refundId} = await sale.createRefund();
+  const [{pspRef}] = await sale.listProcessorRefunds();
+  await server.post(`${sale.merchantPath}/refunds/${pspRef}/fail`);
+  await server.post('/dev/jobs/reconcile_refund/run', {refundId});
+
+  await openOrder(app, sale);
+
+  await expect(app.getText('Refund failed')).toBeVisible();
+  await expect(app.getText('Partly refunded')).toBeVisible();
 });
 
 test('a failed refund leaves the ticket valid and points to a supervisor', async ({

@@ -77,7 +77,7 @@ CREATE TABLE refund_parts (
   payment_id uuid REFERENCES payments,
   amount_cents int NOT NULL CHECK (amount_cents > 0),
   -- queued: awaits approval or the processor's answer. pending: accepted, not final.
-  -- cancelled: denied, or replaced by a retry.
+  -- cancelled: denied, or replaced by a retry. A succeeded card part can still become failed.
   status text NOT NULL DEFAULT 'queued' CHECK (
     status IN ('queued', 'pending', 'succeeded', 'failed', 'cancelled')
   ),

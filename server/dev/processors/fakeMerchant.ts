@@ -56,6 +56,7 @@ export class FakeMerchant extends FakeBehavior {
     this.#getPayment(paymentId).state = 'authorizing';
   }
 
+  /** Failing a succeeded refund imitates a bank that returns it days later. */
   resolveRefund(pspRef: string, status: 'succeeded' | 'failed'): void {
     const refund = this.gateway.refunds.get(pspRef);
     if (!refund) {

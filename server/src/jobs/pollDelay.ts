@@ -8,3 +8,16 @@ export function calculatePollDelay(
 ): number {
   return Math.min(Math.max(ageSeconds / 4, MIN_DELAY_SECONDS), maxDelaySeconds);
 }
+
+const MAX_RECHECK_DELAY_SECONDS = 5 * 24 * 60 * 60;
+
+/** The time until a job reads a final outcome again. Each recheck doubles `ageSeconds`. */
+export function calculateRecheckDelay(
+  ageSeconds: number,
+  minDelaySeconds: number,
+): number {
+  return Math.min(
+    Math.max(ageSeconds, minDelaySeconds),
+    MAX_RECHECK_DELAY_SECONDS,
+  );
+}

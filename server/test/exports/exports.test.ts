@@ -1,6 +1,7 @@
 import {parse} from 'csv-parse/sync';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {writeCsv} from '../../src/modules/exports/writeCsv.ts';
+import {addAfterSaleSteps} from '../support/afterSale.ts';
 import {createBoxOffice, expectSuccess} from '../support/boxOffice.ts';
 import {createBusyDay, getReport} from '../support/busyDay.ts';
 import {buildCsv, createImporter} from '../support/imports.ts';
@@ -40,6 +41,22 @@ async function importRows(...rows: string[]) {
   await createImporter(server, office).importFile(buildCsv(...rows));
   return office;
 }
+
+test('a refund that failed after success counts in no export, report or summary', async () => {
+  const office = addAfterSaleSteps(server, await createBoxOffice(server));
+  const order = await office.sellTickets();
+  await office.refundOrder(order.id);
+
+  await office.failSucceededRefund();
+
+  const expectedTotals = {refundsCents: 0, netCents: 5000};
+  expect(await office.getSummary()).toMatchObject(expectedTotals);
+  expect((await getReport(office)).totals).toMatchObject(expectedTotals);
+  expect(await listRows(office, 'orders')).toMatchObject([{Net: '50.00'}]);
+  expect(await listRows(office, 'refunds')).toMatchObject([
+    {Status: 'failed', Returned: '0.00'},
+  ]);
+});
 
 describe('a day with every kind of transaction', () => {
   let office;

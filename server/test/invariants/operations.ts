@@ -15,7 +15,9 @@ const OPERATION_WEIGHTS = {
   refundAll: 1,
   approveRefund: 3,
   denyRefund: 1,
-  retryRefund: 2,
+  retryRefund: 3,
+  dismissRefund: 1,
+  failSucceededRefund: 3,
   exchangeTicket: 6,
   scanTicket: 1,
   reconcileRefunds: 2,
@@ -185,6 +187,19 @@ export function createOperations(server, office, {operator, ticketTypeIds}) {
         office.postDecision(id, 'retry', {destination: step.destination}),
       ),
     ),
+    dismissRefund: withRefund('failed', ({id}) =>
+      office.postDecision(id, 'deny', {note: 'Paid by bank transfer'}),
+    ),
+
+    /** Square's refunds cannot fail after success, and neither can a PayPal void. */
+    failSucceededRefund: withRow(
+      `SELECT part.psp_ref FROM refund_parts AS part JOIN payments ON payments.id = payment_id
+       WHERE event_id = $1 AND part.status = 'succeeded' AND psp <> 'square'
+         AND part.psp_ref <> payments.psp_ref
+       ORDER BY part.id`,
+      eventId,
+      ({pspRef}) => office.failSucceededRefund(pspRef),
+    ),
 
     exchangeTicket: withTicket(({id}, step) =>
       sendWithFaults(step, () =>
@@ -209,5 +224,7 @@ export async function drainWork(server, {merchant, reconcileRefunds}) {
       merchant.resolveRefund(pspRef, 'succeeded');
     }
   }
+  // A resend can replay the first answer, pending, which the second run then reads.
+  await reconcileRefunds();
   await reconcileRefunds();
 }

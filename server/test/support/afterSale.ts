@@ -57,6 +57,14 @@ export function addAfterSaleSteps(server, office) {
     await server.runJobs('reconcile_refund');
   }
 
+  /** The processor fails a refund that it had reported as succeeded, and the job runs. */
+  async function failSucceededRefund(
+    pspRef = office.merchant.listRefunds().at(-1).pspRef,
+  ) {
+    office.merchant.resolveRefund(pspRef, 'failed');
+    await reconcileRefunds();
+  }
+
   /** Returns a paid order for which a voucher paid `voucherCents` and a card the rest. */
   async function sellWithVoucher(voucherCents, cart?) {
     const {code} = await office.addVoucher(voucherCents);
@@ -132,6 +140,7 @@ export function addAfterSaleSteps(server, office) {
     exchangeToPrice,
     expireExchange,
     reconcileRefunds,
+    failSucceededRefund,
     sellWithVoucher,
     addOnlineOrder,
     listTicketStatuses,
@@ -176,5 +185,22 @@ export function useAfterSaleServer() {
       .map(email => email.to);
   }
 
-  return {server, createOffice, createSale, listViolations, listRecipients};
+  /** Returns the delay with which each job of that name was queued, in whole hours. */
+  async function listJobDelayHours(jobName) {
+    const jobs = await server.query(
+      `SELECT round(extract(epoch FROM run_at - created_at) / 3600)::int AS hour_count
+       FROM graphile_worker.jobs WHERE task_identifier = $1`,
+      [jobName],
+    );
+    return jobs.map(job => job.hourCount);
+  }
+
+  return {
+    server,
+    createOffice,
+    createSale,
+    listViolations,
+    listRecipients,
+    listJobDelayHours,
+  };
 }

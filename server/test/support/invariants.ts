@@ -121,6 +121,18 @@ const DATABASE_INVARIANTS = {
     WHERE (orders.status = 'refunded' AND tickets.${LIVE})
       OR (orders.status = 'paid' AND tickets.status = 'refunded')`,
 
+  'a refunded order has returned all that it received': `
+    SELECT id FROM orders
+    WHERE status = 'refunded' AND total_cents + (
+      SELECT coalesce(sum(difference_cents), 0) FROM exchanges
+      WHERE order_id = orders.id AND status = 'completed' AND difference_cents > 0
+    ) <> (
+      SELECT coalesce(sum(part.amount_cents), 0)
+      FROM refunds JOIN refund_parts AS part ON refund_id = refunds.id
+      WHERE order_id = orders.id AND kind <> 'late_charge'
+        AND part.status IN ('queued', 'pending', 'succeeded')
+    )`,
+
   'every credit and late charge has one refund of its amount': `
     SELECT id FROM exchanges
     WHERE difference_cents < 0 AND NOT EXISTS (

@@ -4,6 +4,7 @@ import {
   queryRows,
   type Database,
 } from '../../db/query.ts';
+import type {ProcessorName} from '../../processors/paymentProcessor.ts';
 import type {PayableStatus, Payment} from './schemas.ts';
 
 export type CancelReason = 'cancelled' | 'timed_out';
@@ -12,6 +13,7 @@ export interface PaymentRow extends Payment {
   orderId: string;
   orderNumber: string;
   currency: string;
+  psp: ProcessorName | null;
   pspAccountRef: string | null;
   pspRef: string | null;
   cardFormToken: string | null;
@@ -27,8 +29,8 @@ export interface PaymentRow extends Payment {
 
 const SELECT_PAYMENTS = `
   SELECT payments.id, order_id, number AS order_number, exchange_id, method, payments.status,
-    amount_cents, currency, payments.psp_account_ref, psp_ref, reader_id, card_brand, card_last4,
-    (SELECT code FROM vouchers WHERE id = voucher_id) AS voucher_code,
+    amount_cents, currency, payments.psp, payments.psp_account_ref, psp_ref, reader_id,
+    card_brand, card_last4, (SELECT code FROM vouchers WHERE id = voucher_id) AS voucher_code,
     card_form_token, card_token, send_count, is_processor_unreachable, cancel_reason,
     failure_code, failure_message, late_charge_at IS NOT NULL AS is_late_charge,
     payments.created_by, payments.created_at,

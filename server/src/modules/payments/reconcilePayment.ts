@@ -1,7 +1,14 @@
 import type {Context} from '../../context.ts';
 import type {Database} from '../../db/query.ts';
 import {enqueueJob} from '../../jobs/enqueueJob.ts';
-import {calculatePollDelay} from '../../jobs/pollDelay.ts';
+import {
+  calculatePollDelay,
+  calculateRecheckDelay,
+} from '../../jobs/pollDelay.ts';
+import {
+  HOUR_SECONDS,
+  READER_CHARGE_WINDOW_SECONDS,
+} from '../../processors/watchWindows.ts';
 import {synchronizePayment} from './processorCalls.ts';
 import {markCancelRequested} from './queries.ts';
 import {getPayment, type PaymentRow} from './readQueries.ts';
@@ -11,8 +18,8 @@ const MAX_INTERVAL_SECONDS = 300;
 /** Frees a reader whose phone never returned. Stripe's card prompt has no timeout of its own. */
 const READER_TIMEOUT_SECONDS = 180;
 
-/** How long a failed payment is watched for a late charge. */
-const LATE_CHARGE_WINDOW_SECONDS = 60 * 60;
+/** How long every failed payment is polled for a late charge. */
+const LATE_CHARGE_WINDOW_SECONDS = HOUR_SECONDS;
 
 export function scheduleReconciliation(
   db: Database,
@@ -23,7 +30,7 @@ export function scheduleReconciliation(
   return enqueueJob(db, 'reconcile_payment', {paymentId}, {delaySeconds});
 }
 
-function needsAnotherCheck(payment: PaymentRow): boolean {
+function needsPolling(payment: PaymentRow): boolean {
   if (payment.status !== 'failed') {
     return payment.status === 'pending';
   }
@@ -33,6 +40,17 @@ function needsAnotherCheck(payment: PaymentRow): boolean {
     mayExistAtProcessor &&
     !payment.isLateCharge &&
     (payment.secondsSinceCompletion ?? 0) < LATE_CHARGE_WINDOW_SECONDS
+  );
+}
+
+/** True for a failed payment that its reader can still charge after polling has ended. */
+function needsRecheck(payment: PaymentRow): boolean {
+  const {status, isLateCharge, psp, pspRef, readerId} = payment;
+  if (status !== 'failed' || isLateCharge || !psp || !pspRef || !readerId) {
+    return false;
+  }
+  return (
+    (payment.secondsSinceCompletion ?? 0) < READER_CHARGE_WINDOW_SECONDS[psp]
   );
 }
 
@@ -50,7 +68,11 @@ export async function reconcilePayment(
     await markCancelRequested(pool, paymentId, 'timed_out');
   }
   await synchronizePayment(context, paymentId);
-  if (needsAnotherCheck(await getPayment(pool, paymentId))) {
+  const payment = await getPayment(pool, paymentId);
+  if (needsPolling(payment)) {
     await scheduleReconciliation(pool, paymentId, ageSeconds);
+  } else if (needsRecheck(payment)) {
+    const delaySeconds = calculateRecheckDelay(ageSeconds, HOUR_SECONDS);
+    await enqueueJob(pool, 'reconcile_payment', {paymentId}, {delaySeconds});
   }
 }

@@ -4,6 +4,7 @@ import {
   type Database,
   type Transaction,
 } from '../../db/query.ts';
+import type {ProcessorName} from '../../processors/paymentProcessor.ts';
 import type {RefundShare} from './schemas.ts';
 
 export type NewRefundPart = Pick<RefundShare, 'paymentId' | 'amountCents'>;
@@ -39,7 +40,7 @@ export async function cancelRefundParts(
   );
 }
 
-export interface OpenCardPart {
+export interface CardPart {
   id: number;
   refundId: string;
   requestId: string;
@@ -52,6 +53,10 @@ export interface OpenCardPart {
   isFullRefund: boolean;
 }
 
+const CARD_PART_COLUMNS = `part.id, refund_id, request_id, part.psp_ref, payments.psp_account_ref,
+  payments.psp_ref AS payment_psp_ref, part.amount_cents, currency,
+  part.amount_cents = payments.amount_cents AS is_full_refund`;
+
 /**
  * Returns the parts of an approved refund that are due for a request to the processor.
  * A part that is still to be created there goes to one caller per `delaySeconds`.
@@ -61,7 +66,7 @@ export function claimOpenCardParts(
   refundId: string,
   delaySeconds: number,
 ) {
-  return queryRows<OpenCardPart>(
+  return queryRows<CardPart>(
     db,
     `UPDATE refund_parts AS part
      SET resend_at = CASE WHEN part.psp_ref IS NULL THEN now() + make_interval(secs => $2) END
@@ -69,10 +74,27 @@ export function claimOpenCardParts(
      WHERE refunds.id = refund_id AND payments.id = payment_id AND events.id = part.event_id
        AND refund_id = $1 AND refunds.status = 'approved' AND part.status IN ('queued', 'pending')
        AND (part.psp_ref IS NOT NULL OR resend_at IS NULL OR resend_at <= now())
-     RETURNING part.id, refund_id, request_id, part.psp_ref, payments.psp_account_ref,
-       payments.psp_ref AS payment_psp_ref, part.amount_cents, currency,
-       part.amount_cents = payments.amount_cents AS is_full_refund`,
+     RETURNING ${CARD_PART_COLUMNS}`,
     [refundId, delaySeconds],
+  );
+}
+
+export interface SucceededCardPart extends CardPart {
+  psp: ProcessorName;
+  secondsSinceSuccess: number;
+}
+
+export function listSucceededCardParts(db: Database, refundId: string) {
+  return queryRows<SucceededCardPart>(
+    db,
+    `SELECT ${CARD_PART_COLUMNS}, payments.psp,
+       extract(epoch FROM now() - succeeded_at)::int AS seconds_since_success
+     FROM refund_parts AS part
+     JOIN payments ON payments.id = payment_id
+     JOIN events ON events.id = part.event_id
+     JOIN organizations ON organizations.id = org_id
+     WHERE refund_id = $1 AND part.status = 'succeeded' AND part.psp_ref IS NOT NULL`,
+    [refundId],
   );
 }
 
@@ -82,7 +104,10 @@ export interface PartResult {
   failureMessage?: string;
 }
 
-/** Returns false, changing nothing, when the part is already final. */
+/**
+ * Returns false, changing nothing, when the part is already final. A succeeded part
+ * changes only when the processor has failed the refund with the part's `psp_ref`.
+ */
 export async function storePartResult(
   transaction: Transaction,
   partId: number,
@@ -93,7 +118,9 @@ export async function storePartResult(
     `UPDATE refund_parts
      SET status = $2, psp_ref = coalesce($3, psp_ref), failure_message = $4,
        succeeded_at = CASE WHEN $2 = 'succeeded' THEN now() END
-     WHERE id = $1 AND status IN ('queued', 'pending')`,
+     WHERE id = $1 AND (
+       status IN ('queued', 'pending') OR (status = 'succeeded' AND $2 = 'failed' AND psp_ref = $3)
+     )`,
     [partId, status, pspRef, failureMessage],
   );
   return updatedCount === 1;
@@ -102,7 +129,7 @@ export async function storePartResult(
 /** Gives the part a new `request_id`. Returns false when another caller was first. */
 export async function postponePart(
   transaction: Transaction,
-  {id, requestId}: OpenCardPart,
+  {id, requestId}: CardPart,
   delaySeconds: number,
 ): Promise<boolean> {
   const updatedCount = await executeStatement(

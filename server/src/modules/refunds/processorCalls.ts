@@ -2,16 +2,25 @@ import pTimeout from 'p-timeout';
 import type {Context} from '../../context.ts';
 import {runTransaction, type Database} from '../../db/query.ts';
 import {enqueueJob} from '../../jobs/enqueueJob.ts';
-import {calculatePollDelay} from '../../jobs/pollDelay.ts';
+import {
+  calculatePollDelay,
+  calculateRecheckDelay,
+} from '../../jobs/pollDelay.ts';
 import {
   ProcessorError,
   type RefundOutcome,
 } from '../../processors/paymentProcessor.ts';
 import {
+  DAY_SECONDS,
+  REFUND_FAILURE_WINDOW_SECONDS,
+} from '../../processors/watchWindows.ts';
+import {
   claimOpenCardParts,
+  listSucceededCardParts,
   postponePart,
   storePartResult,
-  type OpenCardPart,
+  type CardPart,
+  type SucceededCardPart,
 } from './partQueries.ts';
 import {getRefund} from './readQueries.ts';
 import {
@@ -34,7 +43,7 @@ const RESEND_DELAY_SECONDS = 30;
 /** Commits the processor's answer together with all its effects. Repeating it changes nothing. */
 async function recordRefundOutcome(
   {pool}: Context,
-  part: OpenCardPart,
+  part: CardPart,
   outcome: RefundOutcome,
 ): Promise<void> {
   await runTransaction(pool, async transaction => {
@@ -56,10 +65,10 @@ async function recordRefundOutcome(
   });
 }
 
-/** No transaction is open during the call. Without an answer, the part stays open. */
+/** No transaction is open during the call. Without an answer, the part is unchanged. */
 async function synchronizePart(
   context: Context,
-  part: OpenCardPart,
+  part: CardPart,
 ): Promise<void> {
   const {pool, processors, logger} = context;
   const processor = await processors.getProcessor(pool, part.pspAccountRef);
@@ -116,14 +125,37 @@ export function scheduleRefundReconciliation(
   return enqueueJob(db, 'reconcile_refund', {refundId}, {delaySeconds});
 }
 
-/** The job that follows an approved refund to its final state, with or without the phone. */
+/** Reads the succeeded parts that can still fail. Returns those that need another read. */
+async function recheckSucceededParts(
+  context: Context,
+  refundId: string,
+): Promise<SucceededCardPart[]> {
+  const parts = (await listSucceededCardParts(context.pool, refundId)).filter(
+    ({psp}) => REFUND_FAILURE_WINDOW_SECONDS[psp] > 0,
+  );
+  await Promise.all(parts.map(part => synchronizePart(context, part)));
+  return parts.filter(
+    part => part.secondsSinceSuccess < REFUND_FAILURE_WINDOW_SECONDS[part.psp],
+  );
+}
+
+/**
+ * The job that follows an approved refund, with or without the phone: until its parts
+ * are final, and then for as long as the processor can fail a succeeded one.
+ */
 export async function reconcileRefund(
   context: Context,
   {refundId}: {refundId: string},
 ): Promise<void> {
+  const {pool} = context;
   await synchronizeRefund(context, refundId);
-  const {status, ageSeconds} = await getRefund(context.pool, refundId);
+  // Read before the parts, so that a part that succeeds in between is still followed.
+  const {status, ageSeconds} = await getRefund(pool, refundId);
+  const watchedParts = await recheckSucceededParts(context, refundId);
   if (status === 'approved') {
-    await scheduleRefundReconciliation(context.pool, refundId, ageSeconds);
+    await scheduleRefundReconciliation(pool, refundId, ageSeconds);
+  } else if (watchedParts.length > 0) {
+    const delaySeconds = calculateRecheckDelay(ageSeconds, DAY_SECONDS);
+    await enqueueJob(pool, 'reconcile_refund', {refundId}, {delaySeconds});
   }
 }

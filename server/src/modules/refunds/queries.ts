@@ -72,6 +72,7 @@ export async function markRefundDenied(
   );
 }
 
+/** Also ends a dismissal, since a part that fails after it needs a new decision. */
 export async function storeRefundStatus(
   transaction: Transaction,
   refundId: string,
@@ -81,7 +82,8 @@ export async function storeRefundStatus(
   await executeStatement(
     transaction,
     `UPDATE refunds
-     SET status = $2, accepted_at = coalesce(accepted_at, CASE WHEN $3 THEN now() END)
+     SET status = $2, accepted_at = coalesce(accepted_at, CASE WHEN $3 THEN now() END),
+       denied_by = NULL, denial_note = NULL
      WHERE id = $1`,
     [refundId, status, isAccepted],
   );

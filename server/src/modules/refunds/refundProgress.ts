@@ -93,7 +93,7 @@ async function invalidateTickets(
   );
 }
 
-/** Updates the status of an approved refund, its tickets and its order from the refund's parts. */
+/** Updates the status of a started refund, its tickets and its order from the refund's parts. */
 export async function applyRefundProgress(
   transaction: Transaction,
   order: LockedOrder,
@@ -106,10 +106,11 @@ export async function applyRefundProgress(
   const isNewlyAccepted = !wasAccepted && hasAcceptedPart(refund.parts);
   await storeRefundStatus(transaction, refundId, status, isNewlyAccepted);
 
-  if (refund.kind === 'refund') {
+  if (refund.kind !== 'late_charge') {
     const {retainedCents} = await getOrderAmounts(transaction, order.id);
     // A retry can return the order's last cents after the first acceptance.
-    if (isNewlyAccepted || (wasAccepted && isRetry)) {
+    const mayInvalidateTickets = isNewlyAccepted || (wasAccepted && isRetry);
+    if (refund.kind === 'refund' && mayInvalidateTickets) {
       await invalidateTickets({transaction, order, refund}, retainedCents);
     }
     await updateOrderStatus(transaction, order.id, retainedCents);
