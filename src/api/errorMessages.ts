@@ -1,7 +1,8 @@
 import {getProblem, isConnectionError} from './apiError';
 import type {Problem, ProblemCode} from './generatedApi';
 
-export const OFFLINE_MESSAGE = 'Offline. Sales and check-in are paused.';
+export const OFFLINE_MESSAGE =
+  'Offline. Sales, refunds, exchanges and check-in are paused.';
 const CONNECTION_MESSAGE =
   'Can’t reach the server. Check the connection and try again.';
 const UNEXPECTED_MESSAGE = 'Something went wrong. Try again.';
@@ -51,6 +52,7 @@ const MESSAGES: Record<ProblemCode, string | ((problem: Problem) => string)> = {
   connection_failed: UNEXPECTED_MESSAGE,
   in_use: UNEXPECTED_MESSAGE,
   last_full_admin: UNEXPECTED_MESSAGE,
+  ends_before_start: UNEXPECTED_MESSAGE,
   nonexistent_time: UNEXPECTED_MESSAGE,
   pairing_failed: UNEXPECTED_MESSAGE,
   stock_below_sold: UNEXPECTED_MESSAGE,

@@ -708,6 +708,7 @@ export type ProblemCode =
   | 'reader_required'
   | 'waiver_not_required'
   | 'connection_failed'
+  | 'ends_before_start'
   | 'nonexistent_time'
   | 'pairing_failed'
   | 'verification_failed'

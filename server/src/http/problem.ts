@@ -51,6 +51,7 @@ export const PROBLEM_STATUSES = {
   reader_required: 422,
   waiver_not_required: 422,
   connection_failed: 422,
+  ends_before_start: 422,
   nonexistent_time: 422,
   pairing_failed: 422,
   verification_failed: 422,

@@ -25,9 +25,22 @@ describe.each([
       await createLinkedItem();
     const ticketTypeIds = [await addTicketType({name: 'VIP'})];
 
-    await expectSuccess(client.put(itemPath, {...input, ticketTypeIds}));
+    await expectSuccess(client.patch(itemPath, {ticketTypeIds}));
 
     expect(await listCatalog()).toMatchObject([{ticketTypeIds}]);
+  });
+
+  test('an update without ticketTypeIds keeps the ticket types', async () => {
+    const {client, itemPath, ticketTypeId, listCatalog} =
+      await createLinkedItem();
+
+    await expectSuccess(
+      client.patch(itemPath, {...input, ticketTypeIds: undefined}),
+    );
+
+    expect(await listCatalog()).toMatchObject([
+      {ticketTypeIds: [ticketTypeId]},
+    ]);
   });
 
   test('a link to an archived ticket type survives an update', async () => {
@@ -36,7 +49,7 @@ describe.each([
     const archivePath = `${eventPath}/ticket-types/${ticketTypeId}/archive-state`;
     await expectSuccess(client.put(archivePath, {isArchived: true}));
 
-    await expectSuccess(client.put(itemPath, input));
+    await expectSuccess(client.patch(itemPath, input));
     await expectSuccess(client.put(archivePath, {isArchived: false}));
 
     expect(await listCatalog()).toMatchObject([
@@ -49,7 +62,7 @@ describe.each([
     const {ticketTypeId} = await createSettingsOffice(server);
 
     expect(
-      await client.put(itemPath, {...input, ticketTypeIds: [ticketTypeId]}),
+      await client.patch(itemPath, {ticketTypeIds: [ticketTypeId]}),
     ).toMatchObject({status: 404, body: {field: 'ticketTypeIds'}});
   });
 
@@ -72,11 +85,22 @@ describe('guest photos', () => {
     const office = await createSettingsOffice(server);
     const path = await office.createItem('guests', {...GUEST, photoUrl});
 
-    await expectSuccess(office.client.put(path, {...GUEST, ...changes}));
+    await expectSuccess(office.client.patch(path, changes));
 
     expect(
       await office.listItems(`/events/${office.eventId}/guests`),
     ).toMatchObject([{photoUrl: expectedUrl}]);
+  });
+
+  test('an update of the photo keeps the name', async () => {
+    const office = await createSettingsOffice(server);
+    const path = await office.createItem('guests', GUEST);
+
+    await expectSuccess(office.client.patch(path, {photoUrl}));
+
+    expect(
+      await office.listItems(`/events/${office.eventId}/guests`),
+    ).toMatchObject([{name: GUEST.name, photoUrl}]);
   });
 
   test('a photo URL must use HTTPS', async () => {
@@ -100,6 +124,34 @@ describe('session times', () => {
     expect(
       await office.listItems(`/events/${office.eventId}/sessions`),
     ).toMatchObject([{startsAt: '2027-07-10T18:30:00-07:00'}]);
+  });
+
+  test('an update of the end keeps the title and the start', async () => {
+    const office = await createSettingsOffice(server);
+    const path = await office.createItem('sessions', SESSION);
+
+    await expectSuccess(
+      office.client.patch(path, {endsAt: '2027-07-10T21:00'}),
+    );
+
+    expect(
+      await office.listItems(`/events/${office.eventId}/sessions`),
+    ).toMatchObject([
+      {
+        title: SESSION.title,
+        startsAt: '2027-07-10T18:30:00-07:00',
+        endsAt: '2027-07-10T21:00:00-07:00',
+      },
+    ]);
+  });
+
+  test('refuse a start after the stored end', async () => {
+    const {client, createItem} = await createSettingsOffice(server);
+    const path = await createItem('sessions', SESSION);
+
+    expect(
+      await client.patch(path, {startsAt: '2027-07-10T20:00'}),
+    ).toMatchObject({status: 422, body: {code: 'ends_before_start'}});
   });
 
   test.each([

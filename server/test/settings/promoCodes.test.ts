@@ -38,7 +38,7 @@ describe('promo code settings', () => {
       });
     await sellTickets({promoCode: 'FAN10'});
 
-    await expectSuccess(client.put(itemPath, {...PROMO_CODE, value: 20}));
+    await expectSuccess(client.patch(itemPath, {kind: 'percent', value: 20}));
 
     expect(await listPromoCodes()).toMatchObject([
       {value: 20, usesLeft: 4, useCount: 1},
@@ -50,10 +50,44 @@ describe('promo code settings', () => {
       usesLeft: 5,
     });
 
-    await expectSuccess(client.put(itemPath, {...PROMO_CODE, usesLeft: null}));
+    await expectSuccess(client.patch(itemPath, {usesLeft: null}));
 
     expect(await listPromoCodes()).toMatchObject([{usesLeft: null}]);
   });
+
+  test('an update keeps the fields that it omits', async () => {
+    const {client, itemPath, listPromoCodes} = await createPromoCode({
+      expiresAt: '2030-01-31T23:59',
+    });
+
+    await expectSuccess(client.patch(itemPath, {usesLeft: 3}));
+
+    expect(await listPromoCodes()).toMatchObject([
+      {...PROMO_CODE, expiresAt: '2030-01-31T23:59:00-08:00', usesLeft: 3},
+    ]);
+  });
+
+  test('an update with null expiresAt removes the expiry', async () => {
+    const {client, itemPath, listPromoCodes} = await createPromoCode({
+      expiresAt: '2030-01-31T23:59',
+    });
+
+    await expectSuccess(client.patch(itemPath, {expiresAt: null}));
+
+    expect(await listPromoCodes()).toMatchObject([{expiresAt: null}]);
+  });
+
+  test.each([{kind: 'fixed'}, {value: 20}])(
+    'an update with half of a discount, %j, is refused',
+    async changes => {
+      const {client, itemPath} = await createPromoCode();
+
+      expect(await client.patch(itemPath, changes)).toMatchObject({
+        status: 400,
+        body: {field: 'value'},
+      });
+    },
+  );
 
   test('a past expiry marks the code as expired', async () => {
     const {listPromoCodes} = await createPromoCode({
@@ -80,7 +114,7 @@ describe('promo code settings', () => {
     const {client, itemPath} = await createPromoCode();
 
     expect(
-      await client.put(itemPath, {...PROMO_CODE, value: 101}),
+      await client.patch(itemPath, {kind: 'percent', value: 101}),
     ).toMatchObject({status: 400, body: {field: 'value'}});
   });
 

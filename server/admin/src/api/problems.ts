@@ -10,6 +10,8 @@ const MESSAGES: Partial<Record<Problem['code'], string>> = {
   already_exists: 'This is already taken.',
   connection_failed:
     'The processor didn’t accept these credentials, or didn’t answer. Your current ones are unchanged.',
+  ends_before_start:
+    'Someone changed this session’s times, and it would end before it starts. Reload the page to see them.',
   event_archived: 'This event is archived. Restore it under Settings first.',
   import_locked:
     'This file is being imported, or already was. Reload the page.',
@@ -36,7 +38,7 @@ const MESSAGES: Partial<Record<Problem['code'], string>> = {
   service_unavailable: 'The server is busy. Try again in a moment.',
   sign_in_failed: 'Sign-in failed. Check your details and try again.',
   too_many_attempts: 'Too many attempts. Wait a few minutes and try again.',
-  unauthenticated: 'Your session has ended. Sign in again.',
+  unauthenticated: 'You were signed out before this finished. Try again.',
 };
 
 /** The text that users see for a failed request. */

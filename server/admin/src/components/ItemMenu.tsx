@@ -9,15 +9,18 @@ import {confirmAction} from '../utils/confirmAction.tsx';
 import {notifyOutcome} from '../utils/notify.tsx';
 import {RowMenu} from './RowMenu.tsx';
 
-interface ItemMenuProps {
+export interface ItemActions {
   name: string;
-  onEdit: () => void;
   archive?: {
     isArchived: boolean;
     setArchived: (isArchived: boolean) => Promise<unknown>;
   };
   /** Absent when the item cannot be deleted. */
   onDelete?: () => Promise<unknown>;
+}
+
+interface ItemMenuProps extends ItemActions {
+  onEdit: () => void;
 }
 
 /** Edit, Archive or Restore, and Delete. */

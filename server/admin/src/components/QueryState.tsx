@@ -41,8 +41,14 @@ export function ErrorState({
   );
 }
 
+export interface Query<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => void;
+}
+
 interface QueryStateProps<Data> {
-  query: {data: Data | undefined; error: unknown; refetch: () => void};
+  query: Query<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }

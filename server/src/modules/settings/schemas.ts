@@ -1,8 +1,19 @@
-import {Type} from 'typebox';
+import {Type, type TObject, type TProperties} from 'typebox';
 import {Id, Input, NoContent, Nullable} from '../../http/schemaTypes.ts';
 
 export const CREATED_RESPONSE = {201: Type.Object({id: Id})};
 export const EMPTY_RESPONSE = {204: NoContent};
+
+/**
+ * The body of a PATCH: any subset of `input`'s fields. An absent field keeps its
+ * stored value, so that two users can edit different fields at the same time.
+ */
+export function Changes<Properties extends TProperties>(
+  input: TObject<Properties>,
+  title: string,
+) {
+  return Type.Partial(input, {additionalProperties: false, title});
+}
 
 export const ArchiveStateSchema = Input(
   {isArchived: Type.Boolean()},

@@ -4,6 +4,7 @@ import {useDebouncedValue} from '@mantine/hooks';
 import {api, type Schemas} from '../../api/client.ts';
 import {FormModal} from '../../components/FormModal.tsx';
 import {useEvent} from '../../layout/scope.ts';
+import {getChanges} from '../../utils/getChanges.ts';
 import {notifySuccess} from '../../utils/notify.tsx';
 import {
   normalizeOptionalUrl,
@@ -12,6 +13,17 @@ import {
 import {TicketTypeSelect} from '../ticketTypes/TicketTypeSelect.tsx';
 
 const PREVIEW_DELAY_MS = 500;
+
+function normalizePhotoUrl<Fields extends {photoUrl?: string}>({
+  photoUrl,
+  ...fields
+}: Fields) {
+  return {
+    ...fields,
+    photoUrl:
+      photoUrl === undefined ? undefined : normalizeOptionalUrl(photoUrl),
+  };
+}
 
 export function GuestDialog({
   guest,
@@ -23,7 +35,7 @@ export function GuestDialog({
   const eventId = useEvent().id;
   const create = api.useMutation('post', '/events/{eventId}/settings/guests');
   const update = api.useMutation(
-    'put',
+    'patch',
     '/events/{eventId}/settings/guests/{guestId}',
   );
   const storedPhotoUrl = guest?.photoUrl ?? '';
@@ -43,17 +55,16 @@ export function GuestDialog({
     PREVIEW_DELAY_MS,
   );
 
-  async function saveGuest({photoUrl, ...values}: typeof form.values) {
-    const body = {
-      ...values,
-      photoUrl:
-        photoUrl === storedPhotoUrl
-          ? undefined
-          : normalizeOptionalUrl(photoUrl),
-    };
+  async function saveGuest(values: typeof form.values) {
     await (guest
-      ? update.mutateAsync({params: {path: {eventId, guestId: guest.id}}, body})
-      : create.mutateAsync({params: {path: {eventId}}, body}));
+      ? update.mutateAsync({
+          params: {path: {eventId, guestId: guest.id}},
+          body: normalizePhotoUrl(getChanges(form.getInitialValues(), values)),
+        })
+      : create.mutateAsync({
+          params: {path: {eventId}},
+          body: normalizePhotoUrl(values),
+        }));
     notifySuccess('Guest saved');
   }
 

@@ -11,8 +11,38 @@ import {
 } from '../../components/NumericInputs.tsx';
 import {useEvent} from '../../layout/scope.ts';
 import {formatLocalTime, formatTimezone} from '../../utils/format.ts';
+import {getChanges} from '../../utils/getChanges.ts';
 import {notifySuccess} from '../../utils/notify.tsx';
 import {validateAmount, validateOptionalCount} from '../../utils/validators.ts';
+
+interface PromoCodeFormValues {
+  code: string;
+  kind: Schemas['PromoKind'];
+  value: number | null;
+  usesLeft: number | null;
+  expiresAt: string;
+}
+
+function createPromoCodeInput(
+  values: PromoCodeFormValues,
+): Schemas['PromoCodeInput'] {
+  return {
+    ...values,
+    value: Number(values.value),
+    expiresAt: values.expiresAt || null,
+  };
+}
+
+/** `kind` is the unit of `value`, so a change to either sends both. */
+function getPromoCodeChanges(
+  original: Schemas['PromoCodeInput'],
+  edited: Schemas['PromoCodeInput'],
+): Schemas['PromoCodeChanges'] {
+  const changes = getChanges(original, edited);
+  return 'kind' in changes || 'value' in changes
+    ? {...changes, kind: edited.kind, value: edited.value}
+    : changes;
+}
 
 function validateDiscount(value: number | null, kind: Schemas['PromoKind']) {
   if (kind === 'percent') {
@@ -39,13 +69,13 @@ export function PromoCodeDialog({
     '/events/{eventId}/settings/promo-codes',
   );
   const update = api.useMutation(
-    'put',
+    'patch',
     '/events/{eventId}/settings/promo-codes/{promoCodeId}',
   );
 
   const expiryInput = useRef<HTMLInputElement>(null);
 
-  const form = useForm({
+  const form = useForm<PromoCodeFormValues>({
     initialValues: {
       code: promoCode?.code ?? '',
       kind: promoCode?.kind ?? 'percent',
@@ -69,18 +99,15 @@ export function PromoCodeDialog({
   // 10 would otherwise turn from 10% into 0.10.
   form.watch('kind', () => form.setFieldValue('value', null));
 
-  async function savePromoCode(values: typeof form.values) {
-    const body = {
-      ...values,
-      value: Number(values.value),
-      usesLeft:
-        values.usesLeft === promoCode?.usesLeft ? undefined : values.usesLeft,
-      expiresAt: values.expiresAt || null,
-    };
+  async function savePromoCode(values: PromoCodeFormValues) {
+    const body = createPromoCodeInput(values);
     await (promoCode
       ? update.mutateAsync({
           params: {path: {eventId, promoCodeId: promoCode.id}},
-          body,
+          body: getPromoCodeChanges(
+            createPromoCodeInput(form.getInitialValues()),
+            body,
+          ),
         })
       : create.mutateAsync({params: {path: {eventId}}, body}));
     notifySuccess('Promo code saved');

@@ -5,6 +5,7 @@ import {FormModal} from '../../components/FormModal.tsx';
 import {LocalTimeInput} from '../../components/LocalTimeInput.tsx';
 import {useEvent} from '../../layout/scope.ts';
 import {formatLocalTime, formatTimezone} from '../../utils/format.ts';
+import {getChanges} from '../../utils/getChanges.ts';
 import {notifySuccess} from '../../utils/notify.tsx';
 import {TicketTypeSelect} from '../ticketTypes/TicketTypeSelect.tsx';
 
@@ -20,7 +21,7 @@ export function SessionDialog({
   const {id: eventId, timezone} = useEvent();
   const create = api.useMutation('post', '/events/{eventId}/settings/sessions');
   const update = api.useMutation(
-    'put',
+    'patch',
     '/events/{eventId}/settings/sessions/{sessionId}',
   );
 
@@ -47,7 +48,7 @@ export function SessionDialog({
     await (session
       ? update.mutateAsync({
           params: {path: {eventId, sessionId: session.id}},
-          body,
+          body: getChanges(form.getInitialValues(), body),
         })
       : create.mutateAsync({params: {path: {eventId}}, body}));
     notifySuccess('Session saved');

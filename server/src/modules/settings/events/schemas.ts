@@ -3,6 +3,7 @@ import {Cents, Id, Input, Text} from '../../../http/schemaTypes.ts';
 import {ProcessorNameSchema} from '../../catalog/schemas.ts';
 import {PPM} from '../../pricing/pricing.ts';
 import {TaxModeSchema} from '../../pricing/schemas.ts';
+import {Changes} from '../schemas.ts';
 
 const Rate = Type.Integer({
   minimum: 0,
@@ -28,10 +29,7 @@ const eventFields = {
 export const EventInputSchema = Input(eventFields, 'EventInput');
 export type EventInput = Static<typeof EventInputSchema>;
 
-export const EventChangesSchema = Input(
-  Type.Partial(EventInputSchema).properties,
-  'EventChanges',
-);
+export const EventChangesSchema = Changes(EventInputSchema, 'EventChanges');
 export type EventChanges = Static<typeof EventChangesSchema>;
 
 export const EventSettingsSchema = Type.Object(

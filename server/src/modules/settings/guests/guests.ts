@@ -2,27 +2,26 @@ import type pg from 'pg';
 import {requireFound} from '../../../http/problem.ts';
 import type {Actor} from '../../auth/actor.ts';
 import {changeSettings} from '../changeSettings.ts';
-import {replaceTicketTypeLinks} from '../ticketTypes/linkQueries.ts';
-import {assertTicketTypesInEvent} from '../ticketTypes/ticketTypes.ts';
+import {linkTicketTypes} from '../ticketTypes/links.ts';
 import {deleteGuest, insertGuest, updateGuest} from './queries.ts';
-import type {GuestInput} from './schemas.ts';
+import type {GuestChanges, GuestInput} from './schemas.ts';
 
-/** Creates the guest when `guestId` is absent. */
-export function saveGuest(
+interface GuestKey {
+  eventId: string;
+  guestId: string;
+}
+
+export function createGuest(
   pool: pg.Pool,
   actor: Actor,
-  {eventId, guestId}: {eventId: string; guestId?: string},
+  eventId: string,
   input: GuestInput,
 ) {
-  const change = guestId ? 'guest_updated' : 'guest_created';
-  return changeSettings(pool, actor, change, async transaction => {
-    await assertTicketTypesInEvent(transaction, eventId, input.ticketTypeIds);
-    const row = guestId
-      ? await updateGuest(transaction, eventId, guestId, input)
-      : await insertGuest(transaction, eventId, input);
-    const guest = requireFound(row, 'guestId');
-    await replaceTicketTypeLinks(
+  return changeSettings(pool, actor, 'guest_created', async transaction => {
+    const guest = await insertGuest(transaction, eventId, input);
+    await linkTicketTypes(
       transaction,
+      eventId,
       'guest',
       guest.guestId,
       input.ticketTypeIds,
@@ -31,10 +30,32 @@ export function saveGuest(
   });
 }
 
+export function editGuest(
+  pool: pg.Pool,
+  actor: Actor,
+  {eventId, guestId}: GuestKey,
+  changes: GuestChanges,
+) {
+  return changeSettings(pool, actor, 'guest_updated', async transaction => {
+    const row = await updateGuest(transaction, eventId, guestId, changes);
+    const guest = requireFound(row, 'guestId');
+    if (changes.ticketTypeIds) {
+      await linkTicketTypes(
+        transaction,
+        eventId,
+        'guest',
+        guestId,
+        changes.ticketTypeIds,
+      );
+    }
+    return {eventId, ...guest, ...changes};
+  });
+}
+
 export function removeGuest(
   pool: pg.Pool,
   actor: Actor,
-  {eventId, guestId}: {eventId: string; guestId: string},
+  {eventId, guestId}: GuestKey,
 ) {
   return changeSettings(pool, actor, 'guest_deleted', async transaction => {
     const row = await deleteGuest(transaction, eventId, guestId);

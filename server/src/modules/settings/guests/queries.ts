@@ -3,7 +3,7 @@ import {
   queryRow,
   type Transaction,
 } from '../../../db/query.ts';
-import type {GuestInput} from './schemas.ts';
+import type {GuestChanges, GuestInput} from './schemas.ts';
 
 type ChangedRow = {guestId: string; name: string};
 
@@ -20,15 +20,17 @@ export function insertGuest(
   );
 }
 
+/** Keeps the columns whose field is absent. Null clears `photoUrl`. */
 export function updateGuest(
   db: Transaction,
   eventId: string,
   id: string,
-  {name, photoUrl}: GuestInput,
+  {name, photoUrl}: GuestChanges,
 ) {
   return queryOptionalRow<ChangedRow>(
     db,
-    `UPDATE guests SET name = $3, photo_url = CASE WHEN $4 THEN $5 ELSE photo_url END
+    `UPDATE guests SET name = coalesce($3, name),
+       photo_url = CASE WHEN $4 THEN $5 ELSE photo_url END
      WHERE event_id = $1 AND id = $2
      RETURNING id AS guest_id, name`,
     [eventId, id, name, photoUrl !== undefined, photoUrl],

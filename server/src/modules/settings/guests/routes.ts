@@ -1,8 +1,8 @@
 import type {Routes} from '../../../http/api.ts';
 import {EventParams} from '../../../http/schemaTypes.ts';
 import {CREATED_RESPONSE, EMPTY_RESPONSE} from '../schemas.ts';
-import {removeGuest, saveGuest} from './guests.ts';
-import {GuestInputSchema, GuestParams} from './schemas.ts';
+import {createGuest, editGuest, removeGuest} from './guests.ts';
+import {GuestChangesSchema, GuestInputSchema, GuestParams} from './schemas.ts';
 
 export const guestSettingsRoutes: Routes = async (app, {context: {pool}}) => {
   app.post(
@@ -19,27 +19,26 @@ export const guestSettingsRoutes: Routes = async (app, {context: {pool}}) => {
       },
     },
     async ({actor, params, body}, reply) => {
-      const {guestId} = await saveGuest(pool, actor, params, body);
+      const {guestId} = await createGuest(pool, actor, params.eventId, body);
       return reply.status(201).send({id: guestId});
     },
   );
 
-  app.put(
+  app.patch(
     '/events/:eventId/settings/guests/:guestId',
     {
       config: {access: 'manage_settings'},
       schema: {
         operationId: 'updateGuest',
-        summary:
-          'Update a guest and its ticket types; an absent photoUrl is kept',
+        summary: 'Change a guest or its ticket types',
         tags: ['console'],
         params: GuestParams,
-        body: GuestInputSchema,
+        body: GuestChangesSchema,
         response: EMPTY_RESPONSE,
       },
     },
     async ({actor, params, body}, reply) => {
-      await saveGuest(pool, actor, params, body);
+      await editGuest(pool, actor, params, body);
       return reply.status(204).send(null);
     },
   );

@@ -1,16 +1,18 @@
 import {Type, type Static} from 'typebox';
 import {Id, Input, Nullable, Text} from '../../../http/schemaTypes.ts';
-import {HttpsUrl, TicketTypeIds} from '../schemas.ts';
+import {Changes, HttpsUrl, TicketTypeIds} from '../schemas.ts';
 
 export const GuestParams = Type.Object({eventId: Id, guestId: Id});
 
 export const GuestInputSchema = Input(
   {
     name: Text(1, 100),
-    /** An update without it keeps the stored photo. */
     photoUrl: Type.Optional(Nullable(HttpsUrl)),
     ticketTypeIds: TicketTypeIds,
   },
   'GuestInput',
 );
 export type GuestInput = Static<typeof GuestInputSchema>;
+
+export const GuestChangesSchema = Changes(GuestInputSchema, 'GuestChanges');
+export type GuestChanges = Static<typeof GuestChangesSchema>;

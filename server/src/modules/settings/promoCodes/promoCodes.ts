@@ -12,29 +12,44 @@ import {
   updatePromoCodeArchived,
   type PromoCodeFields,
 } from './queries.ts';
-import type {PromoCodeInput} from './schemas.ts';
+import type {PromoCodeChanges, PromoCodeInput} from './schemas.ts';
 
 interface PromoCodeKey {
   eventId: string;
   promoCodeId: string;
 }
 
-function parsePromoCode(
-  input: PromoCodeInput,
-  timezone: string,
-): PromoCodeFields {
-  if (input.kind === 'percent' && input.value > 100) {
+function assertValidDiscount({kind, value}: PromoCodeChanges): void {
+  // kind is the unit of value, and another user may have changed the stored one.
+  if ((kind === undefined) !== (value === undefined)) {
+    throw new ProblemError(
+      'invalid_request',
+      'kind and value must be sent together.',
+      {field: 'value'},
+    );
+  }
+  if (kind === 'percent' && value !== undefined && value > 100) {
     throw new ProblemError(
       'invalid_request',
       'value must be at most 100 when kind is percent.',
       {field: 'value'},
     );
   }
-  const expiresAt =
-    input.expiresAt === null
-      ? null
-      : parseLocalTime(input.expiresAt, timezone, 'expiresAt');
-  return {...input, expiresAt};
+}
+
+function parsePromoCode(
+  input: PromoCodeChanges,
+  timezone: string,
+): PromoCodeFields {
+  assertValidDiscount(input);
+  const {expiresAt} = input;
+  return {
+    ...input,
+    expiresAt:
+      typeof expiresAt === 'string'
+        ? parseLocalTime(expiresAt, timezone, 'expiresAt')
+        : expiresAt,
+  };
 }
 
 function rejectIfDuplicate(error: unknown): never {
@@ -48,21 +63,45 @@ function rejectIfDuplicate(error: unknown): never {
   throw error;
 }
 
-/** Creates the promo code when `promoCodeId` is absent. */
-export function savePromoCode(
+export function createPromoCode(
   pool: pg.Pool,
   actor: Actor,
-  {eventId, promoCodeId}: {eventId: string; promoCodeId?: string},
+  eventId: string,
   input: PromoCodeInput,
 ) {
   const fields = parsePromoCode(input, actor.timezone);
-  const change = promoCodeId ? 'promo_code_updated' : 'promo_code_created';
-  return changeSettings(pool, actor, change, async transaction => {
-    const row = promoCodeId
-      ? await updatePromoCode(transaction, eventId, promoCodeId, fields)
-      : await insertPromoCode(transaction, eventId, fields);
-    return {eventId, ...requireFound(row, 'promoCodeId'), ...input};
-  }).catch(rejectIfDuplicate);
+  return changeSettings(
+    pool,
+    actor,
+    'promo_code_created',
+    async transaction => {
+      const row = await insertPromoCode(transaction, eventId, fields);
+      return {eventId, ...row, ...input};
+    },
+  ).catch(rejectIfDuplicate);
+}
+
+export function editPromoCode(
+  pool: pg.Pool,
+  actor: Actor,
+  {eventId, promoCodeId}: PromoCodeKey,
+  changes: PromoCodeChanges,
+) {
+  const fields = parsePromoCode(changes, actor.timezone);
+  return changeSettings(
+    pool,
+    actor,
+    'promo_code_updated',
+    async transaction => {
+      const row = await updatePromoCode(
+        transaction,
+        eventId,
+        promoCodeId,
+        fields,
+      );
+      return {eventId, ...requireFound(row, 'promoCodeId'), ...changes};
+    },
+  ).catch(rejectIfDuplicate);
 }
 
 export function setPromoCodeArchived(

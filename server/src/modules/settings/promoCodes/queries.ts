@@ -5,10 +5,10 @@ import {
   type Database,
   type Transaction,
 } from '../../../db/query.ts';
-import type {PromoCodeInput, PromoCodeSettings} from './schemas.ts';
+import type {PromoCodeChanges, PromoCodeSettings} from './schemas.ts';
 
-export type PromoCodeFields = Omit<PromoCodeInput, 'expiresAt'> & {
-  expiresAt: Date | null;
+export type PromoCodeFields = Omit<PromoCodeChanges, 'expiresAt'> & {
+  expiresAt?: Date | null;
 };
 
 type ChangedRow = {promoCodeId: string; name: string};
@@ -41,6 +41,7 @@ export function insertPromoCode(
   );
 }
 
+/** Keeps the columns whose field is absent. Null clears `expiresAt` or `usesLeft`. */
 export function updatePromoCode(
   db: Transaction,
   eventId: string,
@@ -49,8 +50,11 @@ export function updatePromoCode(
 ) {
   return queryOptionalRow<ChangedRow>(
     db,
-    `UPDATE promo_codes SET code = $3, kind = $4, value = $5, expires_at = $6,
-       uses_left = CASE WHEN $7 THEN $8 ELSE uses_left END
+    `UPDATE promo_codes SET code = coalesce($3, code),
+       kind = coalesce($4, kind),
+       value = coalesce($5, value),
+       expires_at = CASE WHEN $6 THEN $7 ELSE expires_at END,
+       uses_left = CASE WHEN $8 THEN $9 ELSE uses_left END
      WHERE event_id = $1 AND id = $2
      RETURNING id AS promo_code_id, code AS name`,
     [
@@ -59,6 +63,7 @@ export function updatePromoCode(
       code,
       kind,
       value,
+      expiresAt !== undefined,
       expiresAt,
       usesLeft !== undefined,
       usesLeft,

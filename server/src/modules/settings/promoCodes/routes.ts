@@ -7,12 +7,14 @@ import {
   EMPTY_RESPONSE,
 } from '../schemas.ts';
 import {
+  createPromoCode,
+  editPromoCode,
   removePromoCode,
-  savePromoCode,
   setPromoCodeArchived,
 } from './promoCodes.ts';
 import {listPromoCodes} from './queries.ts';
 import {
+  PromoCodeChangesSchema,
   PromoCodeInputSchema,
   PromoCodeParams,
   PromoCodeSettingsSchema,
@@ -52,26 +54,31 @@ export const promoCodeSettingsRoutes: Routes = async (
       },
     },
     async ({actor, params, body}, reply) => {
-      const {promoCodeId} = await savePromoCode(pool, actor, params, body);
+      const {promoCodeId} = await createPromoCode(
+        pool,
+        actor,
+        params.eventId,
+        body,
+      );
       return reply.status(201).send({id: promoCodeId});
     },
   );
 
-  app.put(
+  app.patch(
     '/events/:eventId/settings/promo-codes/:promoCodeId',
     {
       config: {access: 'manage_settings'},
       schema: {
         operationId: 'updatePromoCode',
-        summary: 'Update a promo code; an absent usesLeft is kept',
+        summary: 'Change a promo code; kind and value are sent together',
         tags: ['console'],
         params: PromoCodeParams,
-        body: PromoCodeInputSchema,
+        body: PromoCodeChangesSchema,
         response: EMPTY_RESPONSE,
       },
     },
     async ({actor, params, body}, reply) => {
-      await savePromoCode(pool, actor, params, body);
+      await editPromoCode(pool, actor, params, body);
       return reply.status(204).send(null);
     },
   );

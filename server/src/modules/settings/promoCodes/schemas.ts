@@ -7,7 +7,7 @@ import {
   Timestamp,
 } from '../../../http/schemaTypes.ts';
 import {PromoKindSchema} from '../../pricing/schemas.ts';
-import {LocalDateTime, OptionalCount} from '../schemas.ts';
+import {Changes, LocalDateTime, OptionalCount} from '../schemas.ts';
 
 export const PromoCodeParams = Type.Object({eventId: Id, promoCodeId: Id});
 
@@ -28,13 +28,18 @@ const promoCodeFields = {
 export const PromoCodeInputSchema = Input(
   {
     ...promoCodeFields,
-    /** An update without it keeps the stored count, which sales are reducing. */
     usesLeft: Type.Optional(OptionalCount),
     expiresAt: Nullable(LocalDateTime),
   },
   'PromoCodeInput',
 );
 export type PromoCodeInput = Static<typeof PromoCodeInputSchema>;
+
+export const PromoCodeChangesSchema = Changes(
+  PromoCodeInputSchema,
+  'PromoCodeChanges',
+);
+export type PromoCodeChanges = Static<typeof PromoCodeChangesSchema>;
 
 export const PromoCodeSettingsSchema = Type.Object(
   {

@@ -5,9 +5,9 @@ import {
 } from '../../../db/query.ts';
 
 export interface SessionFields {
-  title: string;
-  startsAt: Date;
-  endsAt: Date;
+  title?: string;
+  startsAt?: Date;
+  endsAt?: Date;
 }
 
 type ChangedRow = {sessionId: string; name: string};
@@ -25,6 +25,7 @@ export function insertSession(
   );
 }
 
+/** Keeps the columns whose field is absent. */
 export function updateSession(
   db: Transaction,
   eventId: string,
@@ -33,7 +34,9 @@ export function updateSession(
 ) {
   return queryOptionalRow<ChangedRow>(
     db,
-    `UPDATE sessions SET title = $3, starts_at = $4, ends_at = $5
+    `UPDATE sessions SET title = coalesce($3, title),
+       starts_at = coalesce($4, starts_at),
+       ends_at = coalesce($5, ends_at)
      WHERE event_id = $1 AND id = $2
      RETURNING id AS session_id, title AS name`,
     [eventId, id, title, startsAt, endsAt],

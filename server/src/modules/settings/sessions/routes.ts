@@ -1,8 +1,12 @@
 import type {Routes} from '../../../http/api.ts';
 import {EventParams} from '../../../http/schemaTypes.ts';
 import {CREATED_RESPONSE, EMPTY_RESPONSE} from '../schemas.ts';
-import {SessionInputSchema, SessionParams} from './schemas.ts';
-import {removeSession, saveSession} from './sessions.ts';
+import {
+  SessionChangesSchema,
+  SessionInputSchema,
+  SessionParams,
+} from './schemas.ts';
+import {createSession, editSession, removeSession} from './sessions.ts';
 
 export const sessionSettingsRoutes: Routes = async (app, {context: {pool}}) => {
   app.post(
@@ -19,26 +23,31 @@ export const sessionSettingsRoutes: Routes = async (app, {context: {pool}}) => {
       },
     },
     async ({actor, params, body}, reply) => {
-      const {sessionId} = await saveSession(pool, actor, params, body);
+      const {sessionId} = await createSession(
+        pool,
+        actor,
+        params.eventId,
+        body,
+      );
       return reply.status(201).send({id: sessionId});
     },
   );
 
-  app.put(
+  app.patch(
     '/events/:eventId/settings/sessions/:sessionId',
     {
       config: {access: 'manage_settings'},
       schema: {
         operationId: 'updateSession',
-        summary: 'Update a session and its ticket types',
+        summary: 'Change a session or its ticket types',
         tags: ['console'],
         params: SessionParams,
-        body: SessionInputSchema,
+        body: SessionChangesSchema,
         response: EMPTY_RESPONSE,
       },
     },
     async ({actor, params, body}, reply) => {
-      await saveSession(pool, actor, params, body);
+      await editSession(pool, actor, params, body);
       return reply.status(204).send(null);
     },
   );

@@ -1,6 +1,6 @@
 import {Type, type Static} from 'typebox';
 import {Id, Input, Text} from '../../../http/schemaTypes.ts';
-import {LocalDateTime, TicketTypeIds} from '../schemas.ts';
+import {Changes, LocalDateTime, TicketTypeIds} from '../schemas.ts';
 
 export const SessionParams = Type.Object({eventId: Id, sessionId: Id});
 
@@ -14,3 +14,9 @@ export const SessionInputSchema = Input(
   'SessionInput',
 );
 export type SessionInput = Static<typeof SessionInputSchema>;
+
+export const SessionChangesSchema = Changes(
+  SessionInputSchema,
+  'SessionChanges',
+);
+export type SessionChanges = Static<typeof SessionChangesSchema>;

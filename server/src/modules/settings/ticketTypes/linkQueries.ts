@@ -1,12 +1,14 @@
 import {executeStatement, type Transaction} from '../../../db/query.ts';
 
+export type LinkOwner = 'guest' | 'session';
+
 /**
- * Sets the ticket types of a guest or a session. Links to archived ticket types
- * are not listed to clients, so they stay and return with a restored ticket type.
+ * Links to archived ticket types are not listed to clients, so they stay and
+ * return with a restored ticket type.
  */
 export async function replaceTicketTypeLinks(
   db: Transaction,
-  owner: 'guest' | 'session',
+  owner: LinkOwner,
   ownerId: string,
   ticketTypeIds: string[],
 ): Promise<void> {

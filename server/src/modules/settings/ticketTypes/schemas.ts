@@ -1,6 +1,6 @@
 import {Type, type Static} from 'typebox';
 import {Cents, Id, Input, Nullable, Text} from '../../../http/schemaTypes.ts';
-import {HttpsUrl, OptionalCount} from '../schemas.ts';
+import {Changes, HttpsUrl, OptionalCount} from '../schemas.ts';
 
 export const TicketTypeParams = Type.Object({eventId: Id, ticketTypeId: Id});
 
@@ -16,8 +16,8 @@ const ticketTypeFields = {
 export const TicketTypeInputSchema = Input(ticketTypeFields, 'TicketTypeInput');
 export type TicketTypeInput = Static<typeof TicketTypeInputSchema>;
 
-export const TicketTypeChangesSchema = Input(
-  Type.Partial(TicketTypeInputSchema).properties,
+export const TicketTypeChangesSchema = Changes(
+  TicketTypeInputSchema,
   'TicketTypeChanges',
 );
 export type TicketTypeChanges = Static<typeof TicketTypeChangesSchema>;

@@ -6,7 +6,6 @@ import {changeSettings} from '../changeSettings.ts';
 import {lockEvent} from '../events/queries.ts';
 import {rejectIfReferenced} from '../rejectIfReferenced.ts';
 import {
-  countTicketTypes,
   deleteTicketType,
   insertTicketType,
   listIdsByName,
@@ -47,21 +46,6 @@ function rejectIfBelowSold(error: unknown): never {
     );
   }
   throw error;
-}
-
-export async function assertTicketTypesInEvent(
-  transaction: Transaction,
-  eventId: string,
-  ticketTypeIds: string[],
-): Promise<void> {
-  const {count} = await countTicketTypes(transaction, eventId, ticketTypeIds);
-  if (count !== ticketTypeIds.length) {
-    throw new ProblemError(
-      'not_found',
-      'ticketTypeIds contains an id that is not in this event.',
-      {field: 'ticketTypeIds'},
-    );
-  }
 }
 
 export function createTicketType(
