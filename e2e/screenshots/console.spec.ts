@@ -82,3 +82,61 @@ test('console states', async ({admin, page, server, saveScreenshot}) => {
   await expect(admin.getHeading('Ticket types')).toBeVisible();
   await saveScreenshot('console-loading');
 });
+
+test('console expired session', async ({admin, server, saveScreenshot}) => {
+  const scenario = await createConvention(server);
+  const login = scenario.logins.full_admin;
+  await admin.openEventPage(scenario, 'guests');
+  await admin.getButton('New guest').click();
+  await admin.getField('Name').fill('Noor Haddad');
+  await admin.expireSessionAtNextSave(login);
+  await admin.getDialogButton('Save').click();
+  await expect(admin.getText('Your session has ended')).toBeVisible();
+  await saveScreenshot('console-session-expired');
+
+  await admin.signIn(login);
+  await expect(admin.getField('Name')).toBeVisible();
+  await saveScreenshot('console-session-resumed');
+});
+
+test('console schedule conflict', async ({admin, server, saveScreenshot}) => {
+  const scenario = await server.createScenario({
+    events: [
+      {
+        timezone: 'UTC',
+        sessions: [
+          {
+            title: 'Opening Ceremony',
+            startsAt: '2027-07-10T18:00:00Z',
+            endsAt: '2027-07-10T20:00:00Z',
+          },
+        ],
+      },
+    ],
+  });
+  const client = server.withLogin(scenario.logins.full_admin);
+  const eventPath = `/events/${scenario.events[0].id}`;
+  const {items} = await client.get(`${eventPath}/sessions`);
+  await admin.openEventPage(scenario, 'schedule');
+  await admin.chooseRowAction('Opening Ceremony', 'Edit');
+  await client.send('PATCH', `${eventPath}/settings/sessions/${items[0].id}`, {
+    startsAt: '2027-07-10T19:00',
+  });
+  await admin.getField('Ends').fill('2027-07-10T18:30');
+  await admin.getDialogButton('Save').click();
+  await expect(admin.getText('Someone changed')).toBeVisible();
+  await saveScreenshot('console-schedule-conflict');
+});
+
+test('console promo codes turned off', async ({
+  admin,
+  server,
+  saveScreenshot,
+}) => {
+  const scenario = await server.createScenario({
+    events: [{acceptPromos: false}],
+  });
+  await admin.openEventPage(scenario, 'promo-codes');
+  await expect(admin.getHeading('No promo codes yet')).toBeVisible();
+  await saveScreenshot('console-promo-codes-off');
+});

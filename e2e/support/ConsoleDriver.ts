@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {expect, type Page} from '@playwright/test';
 import type {Scenario} from '../../server/dev/scenarios/createScenario.ts';
+import {ServerClient} from './ServerClient.ts';
 
 export const CONSOLE_VIEWPORT = {width: 1280, height: 900};
 
@@ -18,14 +19,14 @@ export class ConsoleDriver {
   }
 
   /** Opens `path` below /admin; signed in if `login` is given. */
-  async launch(login?: {token: string}, path = '/') {
+  async launch(login?: {email: string; token: string}, path = '/') {
     await this.page.goto(`${this.serverUrl}/admin${path}`, {
       timeout: FIRST_LOAD_TIMEOUT_MS,
     });
     if (login) {
       await this.page.evaluate(
-        token => localStorage.setItem('foyer.sessionToken', token),
-        login.token,
+        json => localStorage.setItem('foyer.authSession', json),
+        JSON.stringify({email: login.email, token: login.token}),
       );
       await this.page.reload();
     }
@@ -55,6 +56,21 @@ export class ConsoleDriver {
   async signIn({email, password}: {email: string; password: string}) {
     await this.fillFields({'E-mail': email, Password: password});
     await this.getButton('Sign in').click();
+  }
+
+  /** Revokes the token as a save leaves the browser, so that no refetch is refused first. */
+  async expireSessionAtNextSave({token}: {token: string}) {
+    let isRevoked = false;
+    await this.page.route('**/*', async route => {
+      if (!isRevoked && route.request().method() !== 'GET') {
+        isRevoked = true;
+        await new ServerClient(token, this.serverUrl).send(
+          'POST',
+          '/auth/sign-out',
+        );
+      }
+      await route.continue();
+    });
   }
 
   getNavigationLink(name: string) {

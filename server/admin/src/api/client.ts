@@ -1,7 +1,6 @@
 import createFetchClient from 'openapi-fetch';
 import createQueryHooks from 'openapi-react-query';
-import {getSessionToken, setSessionToken} from '../auth/sessionToken.ts';
-import {notifyError} from '../utils/notify.tsx';
+import {getAuthSession, setAuthSession} from '../auth/authSession.ts';
 import type {components, paths} from './generatedSchema.ts';
 
 export type Schemas = components['schemas'];
@@ -10,12 +9,12 @@ const fetchClient = createFetchClient<paths>();
 
 fetchClient.use({
   onRequest({request}) {
-    const token = getSessionToken();
+    const token = getAuthSession()?.token;
     if (token) {
       request.headers.set('authorization', `Bearer ${token}`);
     }
   },
-  async onResponse({response}) {
+  async onResponse({request, response}) {
     if (response.ok) {
       return;
     }
@@ -24,10 +23,14 @@ fetchClient.use({
       throw new Error(`Unexpected response with status ${response.status}.`);
     }
     const problem: Schemas['Problem'] = await response.clone().json();
-    // Several requests can be refused together; the first one signs out.
-    if (problem.code === 'unauthenticated' && getSessionToken()) {
-      setSessionToken(null);
-      notifyError(problem);
+    const session = getAuthSession();
+    // A slow refusal of an earlier token must not end the current session.
+    if (
+      problem.code === 'unauthenticated' &&
+      session &&
+      request.headers.get('authorization') === `Bearer ${session.token}`
+    ) {
+      setAuthSession({...session, token: null});
     }
   },
 });

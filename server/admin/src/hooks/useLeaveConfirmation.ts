@@ -1,10 +1,20 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {useBeforeUnload, useBlocker} from 'react-router';
 import {confirmDiscard} from '../utils/confirmAction.tsx';
 
 /** Asks before the user leaves a page while `hasUnsavedChanges` returns true. */
 export function useLeaveConfirmation(hasUnsavedChanges: () => boolean): void {
-  const blocker = useBlocker(hasUnsavedChanges);
+  // When a hidden Activity is shown again, useBlocker registers a second blocker
+  // and never removes it. That blocker must not block after the page unmounts.
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  const blocker = useBlocker(() => isMounted.current && hasUnsavedChanges());
   useEffect(() => {
     if (blocker.state === 'blocked') {
       confirmDiscard(blocker.proceed);

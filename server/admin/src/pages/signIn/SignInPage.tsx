@@ -1,4 +1,5 @@
 import {
+  Alert,
   Anchor,
   Button,
   PasswordInput,
@@ -10,10 +11,10 @@ import {
 } from '@mantine/core';
 import {useForm} from '@mantine/form';
 import {useDocumentTitle} from '@mantine/hooks';
-import {IconMail} from '@tabler/icons-react';
+import {IconLock, IconMail} from '@tabler/icons-react';
 import {useState} from 'react';
 import {api} from '../../api/client.ts';
-import {setSessionToken} from '../../auth/sessionToken.ts';
+import {setAuthSession} from '../../auth/authSession.ts';
 import {ErrorAlert} from '../../components/ErrorAlert.tsx';
 import {Logo} from '../../components/Logo.tsx';
 import {useFormSubmit} from '../../hooks/useFormSubmit.ts';
@@ -23,7 +24,11 @@ import {validateEmail} from '../../utils/validators.ts';
 
 type Method = 'password' | 'code';
 
-export function SignInPage() {
+export function SignInPage({
+  isSessionExpired = false,
+}: {
+  isSessionExpired?: boolean;
+}) {
   useDocumentTitle('Sign in · Foyer');
   const [method, setMethod] = useState<Method>('password');
   const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
@@ -55,7 +60,7 @@ export function SignInPage() {
       }
       const body = method === 'code' ? {email, signInCode} : {email, password};
       const {token} = await signIn.mutateAsync({body});
-      setSessionToken(token);
+      setAuthSession({email: email.trim().toLowerCase(), token});
     },
   );
 
@@ -73,6 +78,12 @@ export function SignInPage() {
         <Title order={1}>Foyer</Title>
         <Text c="dimmed">Set up events and follow their sales.</Text>
       </div>
+      {isSessionExpired && (
+        <Alert color="accent" icon={<IconLock size={18} />} p="sm">
+          Your session has ended. Sign in with the same account to continue
+          where you left off.
+        </Alert>
+      )}
       <SegmentedControl<Method>
         aria-label="Sign-in method"
         value={method}
