@@ -123,6 +123,18 @@ test('catalog with long names and large amounts', async ({
   await saveEachTab({app, saveScreenshot}, 'long-names');
 });
 
+test('schedule across two months', async ({app, server, saveScreenshot}) => {
+  const sessions = ['07-30', '07-31', '08-01', '08-02'].map((day, index) => ({
+    title: `Main Stage, Day ${index + 1}`,
+    startsAt: `2099-${day}T18:00:00Z`,
+    endsAt: `2099-${day}T20:00:00Z`,
+  }));
+  await app.openEvent(await server.createScenario({events: [{sessions}]}));
+  await app.openTab('Schedule');
+  await expect(app.getButton('Main Stage, Day 1')).toBeVisible();
+  await saveScreenshot('schedule-two-months');
+});
+
 test('corrected cart', async ({app, page, server, saveScreenshot}) => {
   const scenario = await server.createScenario({events: [defineConvention()]});
   await app.openEvent(scenario);
@@ -132,6 +144,10 @@ test('corrected cart', async ({app, page, server, saveScreenshot}) => {
   await server
     .withLogin(scenario.logins.full_admin)
     .sellTickets(scenario, {lines: [{ticketTypeId, quantity: 5}]});
+  // The cart is saved after a delay, and a reload before that restores one ticket.
+  await page.waitForFunction(() =>
+    localStorage.getItem('foyer.rootState')?.includes('"quantity":2'),
+  );
   await page.reload();
   await expect(app.getText('The cart was updated')).toBeVisible();
   await saveScreenshot('sell-cart-corrected');

@@ -1,4 +1,8 @@
-import {buildScheduleRows, findCurrentRowIndex} from './schedule';
+import {
+  buildDayOptions,
+  buildScheduleRows,
+  findCurrentRowIndex,
+} from './schedule';
 
 function createSession(startsAt: string, endsAt: string) {
   return {
@@ -23,6 +27,25 @@ it('groups sessions by their start date at the event', () => {
     'session 2027-07-10',
     'day 2027-07-11',
     'session 2027-07-11',
+  ]);
+});
+
+it('labels the days of one month without the month', () => {
+  expect(buildDayOptions(rows)).toEqual([
+    {value: '2027-07-10', label: 'Sat 10'},
+    {value: '2027-07-11', label: 'Sun 11'},
+  ]);
+});
+
+it('labels every day with its month when the schedule spans two months', () => {
+  const twoMonthRows = buildScheduleRows([
+    createSession('2027-07-31T09:00', '2027-07-31T10:00'),
+    createSession('2027-08-01T09:00', '2027-08-01T10:00'),
+  ]);
+
+  expect(buildDayOptions(twoMonthRows).map(({label}) => label)).toEqual([
+    'Sat, Jul 31',
+    'Sun, Aug 1',
   ]);
 });
 

@@ -1,5 +1,5 @@
 import type {Session} from '../../api/generatedApi';
-import {getEventDate} from '../../utils/eventTime';
+import {formatEventDate, getEventDate} from '../../utils/eventTime';
 
 /** `date` is the calendar date at the event, as YYYY-MM-DD. */
 export type ScheduleRow =
@@ -17,6 +17,17 @@ export function buildScheduleRows(sessions: readonly Session[]): ScheduleRow[] {
     rows.push({type: 'session', date, session});
   }
   return rows;
+}
+
+/** One option per day: "Sat 10", or "Sat, Jul 31" when the days are in several months. */
+export function buildDayOptions(rows: readonly ScheduleRow[]) {
+  const dates = rows.filter(row => row.type === 'day').map(row => row.date);
+  const months = new Set(dates.map(date => formatEventDate(date, 'yyyy-MM')));
+  const pattern = months.size > 1 ? 'EEE, MMM d' : 'EEE d';
+  return dates.map(date => ({
+    value: date,
+    label: formatEventDate(date, pattern),
+  }));
 }
 
 export function isSessionRunning(session: Session, nowMs: number): boolean {

@@ -5,6 +5,7 @@ import type {Session} from '../../../api/generatedApi';
 import {ChipRow} from '../../../components/ChipRow';
 import {List} from '../../../components/List';
 import {
+  buildDayOptions,
   buildScheduleRows,
   findCurrentRowIndex,
   isSessionRunning,
@@ -13,7 +14,6 @@ import {
 import {useNow} from '../../../hooks/useNow';
 import {usePullToRefresh} from '../../../hooks/usePullToRefresh';
 import {spacing} from '../../../styles';
-import {formatEventDate} from '../../../utils/eventTime';
 import {DaySeparator} from './DaySeparator';
 import {SessionCard} from './SessionCard';
 
@@ -40,16 +40,7 @@ export function ScheduleList({sessions, onSessionPress, onRefresh}: Props) {
   // A short last day cannot reach the top, so only the user's scrolling moves the chip.
   const isUserScrolling = useRef(false);
 
-  const dayOptions = useMemo(
-    () =>
-      rows
-        .filter(row => row.type === 'day')
-        .map(({date}) => ({
-          value: date,
-          label: formatEventDate(date, 'EEE d'),
-        })),
-    [rows],
-  );
+  const dayOptions = useMemo(() => buildDayOptions(rows), [rows]);
 
   const renderRow = useCallback(
     (row: ScheduleRow) =>
