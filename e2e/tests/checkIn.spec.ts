@@ -117,6 +117,21 @@ test('checks in a ticket found by its holder’s name', async ({app, server}) =>
   });
 });
 
+test('shows when a ticket found by search was checked in', async ({
+  app,
+  server,
+}) => {
+  const {boxOffice, event, ticket} = await openCheckInWithSale(app, server);
+  await boxOffice.post(`/events/${event.id}/check-ins`, {
+    scanId: 'first-scan',
+    ticketId: ticket.id,
+  });
+
+  await app.getField(SEARCH_FIELD).fill('brandt');
+
+  await expect(app.getText(/^In at .*\d:\d\d\s[AP]M$/)).toBeVisible();
+});
+
 test('takes a code that a hardware scanner types', async ({
   app,
   server,

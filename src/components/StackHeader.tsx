@@ -22,14 +22,16 @@ export function StackHeader({title, action, onBack}: Props) {
         label="Back"
         onPress={onBack ?? (() => navigation.goBack())}
       />
-      <Text
-        role="heading"
-        variant="heading"
-        numberOfLines={2}
-        style={styles.title}>
-        {title}
-      </Text>
-      {action}
+      <View style={styles.content}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </View>
     </View>
   );
 }
@@ -43,5 +45,14 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: 14,
   },
-  title: {flex: 1},
+  // An action that does not fit moves under the title, which stays on one line.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  title: {flexGrow: 1, flexShrink: 1},
 });

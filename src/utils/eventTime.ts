@@ -5,6 +5,9 @@ import {parseISO} from 'date-fns/parseISO';
 // These functions format the wall-clock part, so the device's time zone never
 // affects the result and Hermes needs no time zone data.
 
+/** The no-break space keeps "PM" on the same line as the time. */
+const TIME_PATTERN = 'h:mm\u00A0a';
+
 /** The calendar date at the event, as YYYY-MM-DD. */
 export function getEventDate(timestamp: string): string {
   return timestamp.slice(0, 10);
@@ -16,7 +19,10 @@ export function formatEventDate(timestamp: string, pattern: string): string {
 }
 
 /** Formats the time of day at the event: "11:30 PM" by default. */
-export function formatEventTime(timestamp: string, pattern = 'h:mm a'): string {
+export function formatEventTime(
+  timestamp: string,
+  pattern = TIME_PATTERN,
+): string {
   // The fixed date keeps the time out of the device's daylight saving gaps.
   return format(parseISO(`2001-01-10T${timestamp.slice(11, 19)}`), pattern);
 }

@@ -25,11 +25,13 @@ export function describeTicketHold(
   return hold && HOLD_LABELS[hold.kind];
 }
 
+export function formatCheckInTime(checkedInAt: string): string {
+  return `In at ${formatEventTimestamp(checkedInAt)}`;
+}
+
 /** "Priya Raman · In at 9:40 AM", or "Not used". */
 export function describeTicketUse({holderName, checkedInAt}: Ticket): string {
-  const use = checkedInAt
-    ? `In at ${formatEventTimestamp(checkedInAt)}`
-    : 'Not used';
+  const use = checkedInAt ? formatCheckInTime(checkedInAt) : 'Not used';
   return holderName ? `${holderName} · ${use}` : use;
 }
 

@@ -1,9 +1,4 @@
-import {
-  RefreshControl,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {RefreshControl} from 'react-native';
 import {getErrorMessage} from '../../api/errorMessages';
 import type {Order} from '../../api/generatedApi';
 import {Button} from '../../components/Button';
@@ -17,7 +12,6 @@ import {Text} from '../../components/Text';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {RootStackScreenProps} from '../../navigation/types';
-import {spacing} from '../../styles';
 import {formatEventDateTime} from '../../utils/eventTime';
 import {ExchangesSection} from './components/ExchangesSection';
 import {HistorySection} from './components/HistorySection';
@@ -27,9 +21,6 @@ import {PaymentsSection} from './components/PaymentsSection';
 import {RefundsSection} from './components/RefundsSection';
 import {TicketsSection} from './components/TicketsSection';
 import {useOrderDetail} from './useOrderDetail';
-
-/** Below this width, the order number has no room beside the longest status. */
-const MIN_HEADER_BADGE_WIDTH = 390;
 
 function describeOrder({customerEmail, createdAt, channel}: Order): string {
   return [
@@ -45,17 +36,17 @@ export function OrderDetailScreen({
   const isOffline = useIsOffline();
   const {orderQuery, history, orderRefunds, exchanges, error, refetch} =
     useOrderDetail(route.params.orderId);
-  const {width, fontScale} = useWindowDimensions();
-  const isBadgeInHeader = width / fontScale >= MIN_HEADER_BADGE_WIDTH;
   const refreshProps = usePullToRefresh(refetch);
   const pendingExchange = exchanges.find(({status}) => status === 'pending');
 
   function renderOrder(order: Order) {
-    const badge = <OrderStatusBadge status={order.status} />;
     return (
       <Screen
         header={
-          <StackHeader title={order.number} action={isBadgeInHeader && badge} />
+          <StackHeader
+            title={order.number}
+            action={<OrderStatusBadge status={order.status} />}
+          />
         }
         footer={
           <OrderActions
@@ -65,12 +56,7 @@ export function OrderDetailScreen({
           />
         }>
         <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
-          <View style={styles.summary}>
-            {!isBadgeInHeader && badge}
-            <Text color="textSecondary" style={styles.description}>
-              {describeOrder(order)}
-            </Text>
-          </View>
+          <Text color="textSecondary">{describeOrder(order)}</Text>
           {error && !isOffline && (
             <Notice
               tone="warning"
@@ -97,8 +83,3 @@ export function OrderDetailScreen({
     </QueryScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  description: {alignSelf: 'stretch'},
-  summary: {alignItems: 'flex-start', gap: spacing.sm},
-});

@@ -4,9 +4,9 @@ import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
+import {formatCheckInTime} from '../../../features/orders/tickets';
 import {useIsOffline} from '../../../hooks/useIsOffline';
 import {spacing} from '../../../styles';
-import {formatEventDateTime} from '../../../utils/eventTime';
 
 interface Props {
   ticket: TicketListItem;
@@ -23,14 +23,11 @@ export function TicketResultCard({ticket, isCheckingIn, onCheckIn}: Props) {
   return (
     <Card style={styles.card}>
       <View style={styles.details}>
-        <Text variant="rowTitle" numberOfLines={2}>
+        <Text variant="rowTitle" numberOfLines={3}>
           {title}
         </Text>
         <Text numberOfLines={2}>{ticketTypeName}</Text>
-        <Text variant="caption" numberOfLines={2}>
-          {ticket.orderNumber}
-          {checkedInAt && ` · ${formatEventDateTime(checkedInAt)}`}
-        </Text>
+        <Text variant="caption">{ticket.orderNumber}</Text>
       </View>
       {status === 'valid' && (
         <Button
@@ -43,8 +40,12 @@ export function TicketResultCard({ticket, isCheckingIn, onCheckIn}: Props) {
           onPress={onCheckIn}
         />
       )}
-      {status === 'checked_in' && (
-        <Badge label="Checked in" tone="success" icon="check" />
+      {status === 'checked_in' && checkedInAt && (
+        <Badge
+          label={formatCheckInTime(checkedInAt)}
+          tone="success"
+          icon="check"
+        />
       )}
       {(status === 'refunded' || status === 'exchanged') && (
         <Badge label={status} tone="danger" isUppercase />
@@ -55,9 +56,11 @@ export function TicketResultCard({ticket, isCheckingIn, onCheckIn}: Props) {
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     gap: spacing.md,
   },
   details: {flexGrow: 1, flexBasis: '55%', gap: 2},

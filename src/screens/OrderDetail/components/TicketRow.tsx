@@ -12,11 +12,13 @@ import {Text} from '../../../components/Text';
 import {TicketCard} from '../../../components/TicketCard';
 import {Touchable} from '../../../components/Touchable';
 import {useSendWaiverEmailMutation} from '../../../features/orders/ordersApi';
-import {isActiveTicket} from '../../../features/orders/tickets';
+import {
+  formatCheckInTime,
+  isActiveTicket,
+} from '../../../features/orders/tickets';
 import {useIsOffline} from '../../../hooks/useIsOffline';
 import {useHasPermission} from '../../../hooks/useWorkspace';
 import {sizes, spacing, useTheme} from '../../../styles';
-import {formatEventTimestamp} from '../../../utils/eventTime';
 import {UndoCheckInDialog} from './UndoCheckInDialog';
 
 const ICON_SIZE = 24;
@@ -67,7 +69,7 @@ export function TicketRow({ticket, order, hold, onCheckIn}: Props) {
       return <Badge label={label} isUppercase />;
     }
     if (ticket.checkedInAt) {
-      const label = `In at ${formatEventTimestamp(ticket.checkedInAt)}`;
+      const label = formatCheckInTime(ticket.checkedInAt);
       return <Badge label={label} tone="success" icon="check" />;
     }
     return (
