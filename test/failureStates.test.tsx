@@ -11,7 +11,8 @@ import {FakeDevice} from '../dev/fakeDevice';
 import {fakeApi, renderApp} from './renderApp';
 import {changeAppState} from './systemEvents';
 
-const OFFLINE_BANNER = 'Offline. Sales and check-in are paused.';
+const OFFLINE_BANNER =
+  'Offline. Sales, refunds, exchanges and check-in are paused.';
 const TICKET_TYPES = 'GET /events/*/ticket-types';
 const GUESTS = 'GET /events/*/guests';
 

@@ -9,7 +9,7 @@ import type {CartState} from '../src/features/cart/cartState';
 import {serializeState, STORAGE_KEY} from '../src/redux/savedState';
 import type {Services} from '../src/services';
 
-const PHONE_WINDOW = {width: 390, height: 844, scale: 3, fontScale: 1};
+const PHONE_WINDOW = {width: 390, height: 844, scale: 3};
 
 /** Started anew for each test in a file that imports this module. */
 export let fakeApi: FakeApi;
@@ -38,6 +38,8 @@ interface Options {
   cart?: Partial<CartState>;
   /** Replaces the saved state that `hasEvent` and `cart` describe. */
   savedJson?: string;
+  /** The system text size. */
+  fontScale?: number;
   device?: FakeDevice;
   services?: Partial<Services>;
 }
@@ -48,6 +50,7 @@ export async function renderApp({
   hasEvent = true,
   cart,
   savedJson,
+  fontScale = 1,
   device = new FakeDevice(),
   services: serviceOverrides,
 }: Options = {}) {
@@ -91,7 +94,8 @@ export async function renderApp({
     await act(async () => {});
   }
 
-  Dimensions.set({window: PHONE_WINDOW, screen: PHONE_WINDOW});
+  const metrics = {...PHONE_WINDOW, fontScale};
+  Dimensions.set({window: metrics, screen: metrics});
   await launchApp();
 
   return {

@@ -42,6 +42,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 #controls details {
   position: fixed;
   top: 0;

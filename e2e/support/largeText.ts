@@ -51,7 +51,9 @@ function scaleText(fontScale: number) {
   if (window === window.top) {
     new MutationObserver(() =>
       document
-        .querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input')
+        .querySelectorAll<HTMLElement>(
+          '[dir=auto], [dir=auto] span, input, textarea',
+        )
         .forEach(scaleElement),
     ).observe(document, {childList: true, characterData: true, subtree: true});
   }

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {spacing, type ColorName} from '../styles';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -29,12 +30,13 @@ export function AmountRow({
   hasChevron,
   isMuted,
 }: Props) {
+  const isLargeText = useIsLargeText();
   const color = isMuted ? 'textSecondary' : 'text';
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, isLargeText && styles.fullWidth]}>
           <Text variant="rowTitle" color={color}>
             {title}
           </Text>
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   text: {flexGrow: 1, flexBasis: '56%', gap: 1},
+  fullWidth: {flexBasis: '100%'},
   chevron: {marginHorizontal: -6},
   badge: {alignItems: 'flex-start', marginTop: spacing.xs},
 });

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {OFFLINE_MESSAGE} from '../api/errorMessages';
 import {useLazyGetHealthQuery} from '../features/connection/connectionApi';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useIsOffline} from '../hooks/useIsOffline';
 import {createStyles, spacing, useTheme} from '../styles';
 import {Button} from './Button';
@@ -15,6 +16,7 @@ export function OfflineBanner() {
     refetchOnReconnect: false,
   });
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
 
   if (!isOffline) {
     return null;
@@ -22,8 +24,13 @@ export function OfflineBanner() {
   return (
     <View style={styles.banner}>
       <Icon name="wifi-off" size={20} color={colors.onAttention} />
-      <Text variant="captionStrong" color="onAttention" style={styles.message}>
-        {OFFLINE_MESSAGE}
+      {/* In large text, the full message would cover a third of a small screen. */}
+      <Text
+        aria-label={OFFLINE_MESSAGE}
+        variant="captionStrong"
+        color="onAttention"
+        style={styles.message}>
+        {isLargeText ? 'You’re offline' : OFFLINE_MESSAGE}
       </Text>
       <Button
         label="Retry"

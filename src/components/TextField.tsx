@@ -24,6 +24,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** The accessible name; also the placeholder unless `isLabelVisible` is set. */
   label: string;
   isLabelVisible?: boolean;
+  /** Replaces a placeholder that large text would cut off. */
+  shortPlaceholder?: string;
   icon?: IconName;
   error?: string;
   /** A badge or button at the end of the field. */
@@ -45,6 +47,8 @@ export const EMAIL_INPUT_PROPS = {
 export function TextField({
   label,
   isLabelVisible = false,
+  placeholder = isLabelVisible ? undefined : label,
+  shortPlaceholder = placeholder,
   icon,
   error,
   accessory,
@@ -77,7 +81,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error}
-          placeholder={isLabelVisible ? undefined : label}
+          placeholder={isLargeText ? shortPlaceholder : placeholder}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={getMaxFontScale('input')}

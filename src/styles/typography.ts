@@ -48,10 +48,17 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Body text scales to 200%; headings, which start large, scale less. */
+/** Larger variants scale less, so that no body text outgrows its heading. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  amount: 1.4,
+  display: 1.4,
+  title: 1.4,
+  heading: 1.4,
+  subheading: 1.6,
+  button: 1.8,
+  lead: 1.8,
+};
+
 export function getMaxFontScale(variant: TextVariant): number {
-  if (variant === 'subheading') {
-    return 1.6;
-  }
-  return typography[variant].fontSize >= typography.heading.fontSize ? 1.4 : 2;
+  return MAX_FONT_SCALES[variant] ?? 2;
 }

@@ -11,6 +11,7 @@ import {Text} from '../../components/Text';
 import {EMAIL_INPUT_PROPS, TextField} from '../../components/TextField';
 import {selectSessionStatus} from '../../features/session/sessionSlice';
 import {SIGN_IN_CODE_LENGTH} from '../../features/session/signInForm';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useAppSelector} from '../../redux/hooks';
 import {sizes, spacing} from '../../styles';
 import {CodeInput} from './components/CodeInput';
@@ -29,6 +30,7 @@ const COMPACT_WINDOW_HEIGHT = 700;
 export function SignInScreen() {
   const isExpired = useAppSelector(selectSessionStatus) === 'expired';
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isLargeText = useIsLargeText();
   const {
     form,
     method,
@@ -61,9 +63,11 @@ export function SignInScreen() {
             <Text role="heading" variant="display">
               Foyer
             </Text>
-            <Text variant="lead" color="textSecondary">
-              Sell and scan at the door.
-            </Text>
+            {!(isCompact && isLargeText) && (
+              <Text variant="lead" color="textSecondary">
+                Sell and scan at the door.
+              </Text>
+            )}
           </View>
         </View>
         {isExpired && (
@@ -88,6 +92,7 @@ export function SignInScreen() {
               label="E-mail"
               isLabelVisible
               placeholder="name@example.com"
+              shortPlaceholder="Your e-mail"
               autoComplete="username"
               enterKeyHint={method === 'code' ? 'send' : 'next'}
               submitBehavior="submit"

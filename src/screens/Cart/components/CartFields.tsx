@@ -91,13 +91,14 @@ export function CartFields({form}: {form: CartForm}) {
           {...EMAIL_INPUT_PROPS}
           {...getFieldProps(CUSTOMER_EMAIL_FIELD)}
           label="Customer e-mail (optional)"
+          shortPlaceholder="Customer e-mail"
           value={cart.customerEmail}
           onChangeText={email => dispatch(customerEmailChanged(email))}
         />
         {waiverCount > 0 && (
           <Notice
             icon="file-sign"
-            message={`${formatCount(waiverCount, 'waiver link')} can’t be sent without an e-mail address.`}
+            message={`Add an e-mail address to send ${formatCount(waiverCount, 'waiver link')}.`}
           />
         )}
         {acceptPromos && <PromoField form={form} />}

@@ -5,6 +5,7 @@ import {Text} from '../../../components/Text';
 import {quantityChanged} from '../../../features/cart/cartSlice';
 import type {CartLine} from '../../../features/cart/cartState';
 import {useFormatMoney} from '../../../hooks/useFormatMoney';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useServices} from '../../../hooks/useServices';
 import {useAppDispatch} from '../../../redux/hooks';
 import {spacing} from '../../../styles';
@@ -19,6 +20,7 @@ interface Props extends Pick<CartForm, 'getFieldProps'> {
 export function CartLineCard({line, maxQuantity, getFieldProps}: Props) {
   const dispatch = useAppDispatch();
   const {haptics} = useServices();
+  const isLargeText = useIsLargeText();
   const price = useFormatMoney()(line.priceCents);
 
   function changeQuantity(quantity: number) {
@@ -28,8 +30,8 @@ export function CartLineCard({line, maxQuantity, getFieldProps}: Props) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.titles}>
+      <View style={isLargeText ? styles.stackedHeader : styles.header}>
+        <View style={[styles.titles, !isLargeText && styles.inlineTitles]}>
           <Text variant="rowTitle" numberOfLines={3}>
             {line.name}
           </Text>
@@ -61,5 +63,7 @@ export function CartLineCard({line, maxQuantity, getFieldProps}: Props) {
 const styles = StyleSheet.create({
   card: {gap: spacing.md, paddingVertical: 14},
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  titles: {flex: 1, gap: 2},
+  stackedHeader: {alignItems: 'flex-start', gap: spacing.sm},
+  titles: {gap: 2},
+  inlineTitles: {flex: 1},
 });

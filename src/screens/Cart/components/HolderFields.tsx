@@ -33,6 +33,7 @@ export function HolderFields({line, holder, index, getFieldProps}: Props) {
         {...getFieldProps(getHolderField(ticketTypeId, index, 'name'))}
         label={`${line.name}, ${title.toLowerCase()} name`}
         placeholder={`${title} name`}
+        shortPlaceholder={title}
         icon="account-outline"
         autoCapitalize="words"
         autoCorrect={false}
@@ -55,6 +56,7 @@ export function HolderFields({line, holder, index, getFieldProps}: Props) {
           {...getFieldProps(getHolderField(ticketTypeId, index, 'email'))}
           label={`${line.name}, ${title.toLowerCase()} e-mail (optional)`}
           placeholder={`${title} e-mail (optional)`}
+          shortPlaceholder={`${title} e-mail`}
           autoFocus={isEmailAdded}
           isInset
           value={holder.email}

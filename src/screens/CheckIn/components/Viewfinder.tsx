@@ -5,6 +5,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useServices} from '../../../hooks/useServices';
 import {darkColors, radii, sizes, spacing, withAlpha} from '../../../styles';
 import {useCameraPermission} from '../useCameraPermission';
@@ -30,6 +31,9 @@ function Camera({
   const {scanner} = useServices();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const {white, black} = darkColors;
+  const hint = useIsLargeText()
+    ? 'Scan a ticket'
+    : 'Point at a ticket’s QR code';
 
   return (
     <View style={styles.camera}>
@@ -49,7 +53,7 @@ function Camera({
         <View style={styles.hint}>
           {isChecking && <ActivityIndicator size="small" color={white} />}
           <Text variant="notice" color="white" style={styles.hintText}>
-            {isChecking ? 'Checking…' : 'Point at a ticket’s QR code'}
+            {isChecking ? 'Checking…' : hint}
           </Text>
         </View>
         {scanner.hasTorch() && (

@@ -43,6 +43,7 @@ export function HolderFields({ticketType}: {ticketType: TicketType}) {
           {...EMAIL_INPUT_PROPS}
           {...emailProps}
           label="Holder e-mail (optional)"
+          shortPlaceholder="Holder e-mail"
           enterKeyHint="done"
         />
       )}

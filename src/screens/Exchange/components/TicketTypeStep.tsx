@@ -87,6 +87,7 @@ export function TicketTypeStep({ticket, onChoose}: Props) {
     <StepScreen stepIndex={1}>
       <SearchField
         label="Search ticket types"
+        shortPlaceholder="Search tickets"
         value={searchText}
         onChangeText={setSearchText}
         style={styles.field}

@@ -24,7 +24,7 @@ const CAUSES = {
 function describeSetAside(state: PaymentState): string {
   const {snapshot, isCartOrder} = state;
   const order = snapshot ? `Order ${snapshot.order.number}` : 'The order';
-  const sentences = [
+  const paragraphs = [
     mayBeCharged(state)
       ? `The card may still be charged, so don’t charge this customer again. ${order} will show the result in Lookup.`
       : 'No card was charged. Unpaid tickets go back on sale within 15 minutes.',
@@ -32,7 +32,7 @@ function describeSetAside(state: PaymentState): string {
       'If the reader still asks for this payment, the next card on it pays this order.',
     isCartOrder && 'The cart is cleared for the next customer.',
   ];
-  return sentences.filter(Boolean).join(' ');
+  return paragraphs.filter(Boolean).join('\n\n');
 }
 
 interface Props {

@@ -3,6 +3,7 @@ import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useEntranceAnimation} from '../../../hooks/useEntranceAnimation';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {
   createStyles,
   radii,
@@ -19,13 +20,16 @@ interface Props {
 export function ReceiptHeader({title, subtitle}: Props) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   const scale = useEntranceAnimation();
   useAnnouncement(`${title}. ${subtitle}`);
   return (
     <View style={styles.header}>
-      <Animated.View style={[styles.mark, {transform: [{scale}]}]}>
-        <Icon name="check-bold" size={30} color={colors.success} />
-      </Animated.View>
+      {!isLargeText && (
+        <Animated.View style={[styles.mark, {transform: [{scale}]}]}>
+          <Icon name="check-bold" size={30} color={colors.success} />
+        </Animated.View>
+      )}
       <View style={styles.titles}>
         <Text role="heading" variant="title" isNumeric>
           {title}

@@ -140,7 +140,9 @@ export function RefundForm({order, orderRefunds}: Props) {
               label="Reason"
               isLabelVisible
               placeholder="Why is this refunded?"
+              multiline
               enterKeyHint="done"
+              submitBehavior="blurAndSubmit"
               value={field.value}
               onChangeText={field.onChange}
               error={fieldState.error?.message}
