@@ -39,22 +39,55 @@ export function SkeletonBlock({width, height = 14}: SkeletonBlockProps) {
   return <View style={[useStyles().block, {width, height}]} />;
 }
 
-const TITLE_WIDTHS = ['62%', '48%', '70%', '55%', '66%', '44%'] as const;
+interface SkeletonGridProps {
+  rowCount: number;
+  columnCount: number;
+  /** Returns the content of each card in the row at `rowIndex`. */
+  renderCard(rowIndex: number): ReactNode;
+  cardStyle: StyleProp<ViewStyle>;
+}
 
-export function SkeletonList() {
+export function SkeletonGrid({
+  rowCount,
+  columnCount,
+  renderCard,
+  cardStyle,
+}: SkeletonGridProps) {
   const styles = useStyles();
   return (
     <Skeleton>
-      {TITLE_WIDTHS.map(width => (
-        <Card key={width} style={styles.row}>
+      {Array.from({length: rowCount}, (_row, rowIndex) => (
+        <View key={rowIndex} style={styles.gridRow}>
+          {Array.from({length: columnCount}, (_column, columnIndex) => (
+            <Card key={columnIndex} style={[styles.gridCard, cardStyle]}>
+              {renderCard(rowIndex)}
+            </Card>
+          ))}
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const TITLE_WIDTHS = ['62%', '48%', '70%', '55%', '66%', '44%'] as const;
+
+export function SkeletonList({columnCount = 1}: {columnCount?: number}) {
+  const styles = useStyles();
+  return (
+    <SkeletonGrid
+      rowCount={TITLE_WIDTHS.length}
+      columnCount={columnCount}
+      cardStyle={styles.listCard}
+      renderCard={rowIndex => (
+        <>
           <View style={styles.lines}>
-            <SkeletonBlock width={width} />
+            <SkeletonBlock width={TITLE_WIDTHS[rowIndex]!} />
             <SkeletonBlock width="36%" height={12} />
           </View>
           <SkeletonBlock width={sizes.touchTarget} height={sizes.touchTarget} />
-        </Card>
-      ))}
-    </Skeleton>
+        </>
+      )}
+    />
   );
 }
 
@@ -66,6 +99,8 @@ const useStyles = createStyles(({colors}) => ({
     overflow: 'hidden',
   },
   block: {borderRadius: radii.sheet, backgroundColor: colors.surfaceRaised},
-  row: {flexDirection: 'row', alignItems: 'center'},
+  gridRow: {flexDirection: 'row', gap: spacing.md},
+  gridCard: {flex: 1},
+  listCard: {flexDirection: 'row', alignItems: 'center'},
   lines: {flex: 1, gap: 10},
 }));

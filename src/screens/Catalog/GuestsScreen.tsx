@@ -7,6 +7,7 @@ import {QueryState} from '../../components/QueryState';
 import {createRefetchAction} from '../../components/refetchAction';
 import {SearchField} from '../../components/SearchField';
 import {useListGuestsQuery} from '../../features/catalog/catalogApi';
+import {useColumnCount} from '../../hooks/useColumnCount';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useWorkspace} from '../../hooks/useWorkspace';
 import {radii} from '../../styles';
@@ -16,7 +17,6 @@ import {GuestCard} from './components/GuestCard';
 import {GuestGridSkeleton} from './components/GuestGridSkeleton';
 import {GuestPhoto} from './components/GuestPhoto';
 import {TicketTypeSheet} from './components/TicketTypeSheet';
-import {useColumnCount} from './useColumnCount';
 
 const MIN_CARD_WIDTH = 150;
 
@@ -24,7 +24,7 @@ export function GuestsScreen() {
   const {event} = useWorkspace();
   const query = useListGuestsQuery({eventId: event.id});
   const refreshProps = usePullToRefresh(query.refetch);
-  const columnCount = useColumnCount(MIN_CARD_WIDTH);
+  const columnCount = useColumnCount(MIN_CARD_WIDTH, {hasCartPanel: true});
   const [searchText, setSearchText] = useState('');
   const [openGuest, setOpenGuest] = useState<Guest>();
 

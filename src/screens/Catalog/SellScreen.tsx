@@ -5,20 +5,21 @@ import {EmptyState} from '../../components/EmptyState';
 import {QueryState} from '../../components/QueryState';
 import {createRefetchAction} from '../../components/refetchAction';
 import {SearchField} from '../../components/SearchField';
+import {SkeletonList} from '../../components/Skeleton';
+import {useColumnCount} from '../../hooks/useColumnCount';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useTicketTypes} from '../../hooks/useTicketTypes';
 import {spacing} from '../../styles';
 import {createSearch} from '../../utils/search';
 import {CatalogScreen} from './components/CatalogScreen';
 import {TicketTypeList} from './components/TicketTypeList';
-import {useColumnCount} from './useColumnCount';
 
 const MIN_CARD_WIDTH = 320;
 
 export function SellScreen() {
   const query = useTicketTypes();
   const refreshProps = usePullToRefresh(query.refetch);
-  const columnCount = useColumnCount(MIN_CARD_WIDTH);
+  const columnCount = useColumnCount(MIN_CARD_WIDTH, {hasCartPanel: true});
   const [searchText, setSearchText] = useState('');
   const [chosenCategory, setChosenCategory] = useState<string | null>(null);
 
@@ -102,7 +103,9 @@ export function SellScreen() {
           />
         </View>
       )}
-      <QueryState query={query}>
+      <QueryState
+        query={query}
+        skeleton={<SkeletonList columnCount={columnCount} />}>
         {({items}) => renderResults(items.length)}
       </QueryState>
     </CatalogScreen>

@@ -10,6 +10,7 @@ import {TabHeader} from '../../components/TabHeader';
 import {createFrameFilter} from '../../features/checkIn/frameFilter';
 import {selectIsAppActive} from '../../features/connection/selectIsAppActive';
 import {useCheckIn} from '../../hooks/useCheckIn';
+import {useColumnCount} from '../../hooks/useColumnCount';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {useIsOverlayOpen} from '../../hooks/useOverlays';
@@ -23,6 +24,7 @@ import {Viewfinder} from './components/Viewfinder';
 import {useHardwareScanner} from './useHardwareScanner';
 
 const MAX_SEARCH_LENGTH = 254;
+const MIN_RESULT_WIDTH = 400;
 
 export function CheckInScreen() {
   const navigation = useNavigation();
@@ -37,6 +39,7 @@ export function CheckInScreen() {
   const [text, setText] = useState('');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const searchText = useDebouncedValue(text.trim());
+  const columnCount = useColumnCount(MIN_RESULT_WIDTH);
 
   const {scan} = controller;
   const isSearching = text.trim() !== '';
@@ -65,11 +68,12 @@ export function CheckInScreen() {
       return searchText ? (
         <TicketResults
           searchText={searchText}
+          columnCount={columnCount}
           controller={controller}
           onClear={() => setText('')}
         />
       ) : (
-        <SkeletonList />
+        <SkeletonList columnCount={columnCount} />
       );
     }
     if (isOffline && !scan) {
@@ -100,6 +104,7 @@ export function CheckInScreen() {
     <Screen isFullWidth header={<TabHeader title="Check-in" />}>
       <SearchField
         label="Name, e-mail or order number"
+        shortPlaceholder="Name or order"
         maxLength={MAX_SEARCH_LENGTH}
         value={text}
         onChangeText={setText}

@@ -1,4 +1,4 @@
-import {RefreshControl, StyleSheet, View} from 'react-native';
+import {RefreshControl} from 'react-native';
 import {Notice} from '../../components/Notice';
 import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
@@ -6,17 +6,16 @@ import {ScrollContent} from '../../components/ScrollContent';
 import {TabHeader} from '../../components/TabHeader';
 import {useGetSummaryQuery} from '../../features/summary/summaryApi';
 import {useFormatMoney} from '../../hooks/useFormatMoney';
-import {useIsWideWindow} from '../../hooks/useIsWideWindow';
 import {usePollingOptions} from '../../hooks/usePollingOptions';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useRefetchOnScreenFocus} from '../../hooks/useRefetchOnScreenFocus';
 import {useWorkspace} from '../../hooks/useWorkspace';
-import {spacing} from '../../styles';
 import {formatEventTimestamp} from '../../utils/eventTime';
 import {formatCount, formatInteger} from '../../utils/text';
 import {NetBreakdown} from './components/NetBreakdown';
 import {NetSalesCard} from './components/NetSalesCard';
 import {StatisticTile} from './components/StatisticTile';
+import {SummaryLayout} from './components/SummaryLayout';
 import {SummarySkeleton} from './components/SummarySkeleton';
 import {TopTicketTypes} from './components/TopTicketTypes';
 
@@ -25,7 +24,6 @@ const REFRESH_INTERVAL_MS = 30_000;
 export function SummaryScreen() {
   const {event} = useWorkspace();
   const formatMoney = useFormatMoney();
-  const isWideWindow = useIsWideWindow();
   const query = useGetSummaryQuery(
     {eventId: event.id},
     usePollingOptions(REFRESH_INTERVAL_MS),
@@ -44,10 +42,11 @@ export function SummaryScreen() {
                 message={`Couldn’t refresh. These figures are from ${formatEventTimestamp(summary.generatedAt)}.`}
               />
             )}
-            <View style={[styles.stack, isWideWindow && styles.columns]}>
-              <View style={[styles.stack, isWideWindow && styles.mainColumn]}>
-                <NetSalesCard summary={summary} />
-                <View style={styles.tiles}>
+            <SummaryLayout
+              netSales={<NetSalesCard summary={summary} />}
+              tiles={
+                <>
+                  {' '}
                   <StatisticTile
                     label="Transactions"
                     value={formatInteger(summary.transactionCount)}
@@ -58,24 +57,18 @@ export function SummaryScreen() {
                     value={formatMoney(summary.refundsCents)}
                     caption={formatCount(summary.refundCount, 'refund')}
                   />
-                </View>
-              </View>
-              <View style={[styles.stack, isWideWindow && styles.sideColumn]}>
-                <TopTicketTypes ticketTypes={summary.topTicketTypes} />
-                <NetBreakdown summary={summary} />
-              </View>
-            </View>
+                </>
+              }
+              details={
+                <>
+                  <TopTicketTypes ticketTypes={summary.topTicketTypes} />
+                  <NetBreakdown summary={summary} />
+                </>
+              }
+            />
           </ScrollContent>
         )}
       </QueryState>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  stack: {gap: spacing.md},
-  columns: {flexDirection: 'row'},
-  mainColumn: {flex: 3},
-  sideColumn: {flex: 2},
-  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
-});

@@ -3,6 +3,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {List} from '../../../components/List';
 import {NextPageFooter} from '../../../components/NextPageFooter';
 import {QueryState} from '../../../components/QueryState';
+import {SkeletonList} from '../../../components/Skeleton';
 import {useSearchTicketPagesInfiniteQuery} from '../../../features/checkIn/checkInApi';
 import type {CheckInController} from '../../../hooks/useCheckIn';
 import {useWorkspace} from '../../../hooks/useWorkspace';
@@ -10,11 +11,17 @@ import {TicketResultCard} from './TicketResultCard';
 
 interface Props {
   searchText: string;
+  columnCount: number;
   controller: CheckInController;
   onClear(): void;
 }
 
-export function TicketResults({searchText, controller, onClear}: Props) {
+export function TicketResults({
+  searchText,
+  columnCount,
+  controller,
+  onClear,
+}: Props) {
   const query = useSearchTicketPagesInfiniteQuery({
     eventId: useWorkspace().event.id,
     query: searchText,
@@ -27,12 +34,15 @@ export function TicketResults({searchText, controller, onClear}: Props) {
   }
 
   return (
-    <QueryState query={query}>
+    <QueryState
+      query={query}
+      skeleton={<SkeletonList columnCount={columnCount} />}>
       {({pages}) =>
         pages[0]?.items.length ? (
           <List
             data={pages.flatMap(page => page.items)}
             keyExtractor={ticket => ticket.id}
+            numColumns={columnCount}
             resetKey={searchText}
             renderItem={ticket => (
               <TicketResultCard
@@ -48,7 +58,7 @@ export function TicketResults({searchText, controller, onClear}: Props) {
           <EmptyState
             icon="ticket-outline"
             title="No tickets match"
-            message="Try the holder’s name, the buyer’s e-mail, the order number or the card’s last four digits."
+            message="Try the order number, e-mail, holder’s name or the card’s last 4 digits."
             action={{label: 'Clear search', onPress: onClear}}
           />
         )

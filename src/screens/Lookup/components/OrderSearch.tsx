@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {OrderListItem} from '../../../api/generatedApi';
 import {EmptyState} from '../../../components/EmptyState';
 import {List} from '../../../components/List';
@@ -7,9 +7,11 @@ import {NextPageFooter} from '../../../components/NextPageFooter';
 import {QueryState} from '../../../components/QueryState';
 import {createRefetchAction} from '../../../components/refetchAction';
 import {SearchField} from '../../../components/SearchField';
+import {SkeletonList} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
 import {useSearchOrderPagesInfiniteQuery} from '../../../features/orders/ordersApi';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useColumnCount} from '../../../hooks/useColumnCount';
 import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {usePullToRefresh} from '../../../hooks/usePullToRefresh';
 import {useRefetchOnScreenFocus} from '../../../hooks/useRefetchOnScreenFocus';
@@ -19,7 +21,7 @@ import {formatCount, formatInteger} from '../../../utils/text';
 import {OrderCard} from './OrderCard';
 
 const MAX_QUERY_LENGTH = 254;
-const MIN_COLUMN_WIDTH = 360;
+const MIN_CARD_WIDTH = 340;
 
 interface Props {
   text: string;
@@ -38,8 +40,7 @@ function describeMatches(orderCount: number, hasNextPage: boolean): string {
 
 export function OrderSearch({text, onChangeText}: Props) {
   const {event} = useWorkspace();
-  const {width, fontScale} = useWindowDimensions();
-  const columnCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)) || 1;
+  const columnCount = useColumnCount(MIN_CARD_WIDTH);
 
   const searchText = useDebouncedValue(text.trim());
   const query = useSearchOrderPagesInfiniteQuery(
@@ -103,6 +104,7 @@ export function OrderSearch({text, onChangeText}: Props) {
       <SearchField
         label="Search orders"
         placeholder="Order, e-mail, name or last 4"
+        shortPlaceholder="Search orders"
         maxLength={MAX_QUERY_LENGTH}
         value={text}
         onChangeText={onChangeText}
@@ -112,7 +114,8 @@ export function OrderSearch({text, onChangeText}: Props) {
         query={{
           ...query,
           currentData: isAwaitingFirstMatch ? undefined : orders,
-        }}>
+        }}
+        skeleton={<SkeletonList columnCount={columnCount} />}>
         {items => (items.length > 0 ? renderOrders(items) : renderEmptyState())}
       </QueryState>
     </>
