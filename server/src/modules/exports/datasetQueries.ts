@@ -5,7 +5,8 @@ import {buildPeriodCondition, listPeriodValues} from '../reports/period.ts';
 import type {ExportLink} from './linkQueries.ts';
 import type {ExportRequest} from './schemas.ts';
 
-export const BATCH_ROW_COUNT = 500;
+/** pg parses a batch in one turn of the event loop, so a larger one delays check-ins. */
+export const BATCH_ROW_COUNT = 100;
 
 /** A row's sort key: its order's sequence number, then its number within that order. */
 export type ExportCursor = [number, number];
