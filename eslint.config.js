@@ -81,7 +81,12 @@ module.exports = [
   },
   {
     files: ['App.tsx', 'src/**'],
-    rules: {'no-console': 'error', 'react-native/no-color-literals': 'error'},
+    rules: {
+      'no-console': 'error',
+      'react-native/no-color-literals': 'error',
+      // A browser renders a string outside Text; React Native reports an error.
+      'react-native/no-raw-text': 'error',
+    },
   },
   // Navigators take render functions, such as `layout`, as props.
   {

@@ -46,7 +46,6 @@ export function SummaryScreen() {
               netSales={<NetSalesCard summary={summary} />}
               tiles={
                 <>
-                  {' '}
                   <StatisticTile
                     label="Transactions"
                     value={formatInteger(summary.transactionCount)}
