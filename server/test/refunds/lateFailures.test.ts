@@ -52,6 +52,32 @@ describe.each(['stripe', 'paypal'])(
   },
 );
 
+describe.each(['stripe', 'paypal'])('a recheck at %s', psp => {
+  test.each(['outage', 'rate_limit'])(
+    'keeps the refund processed after the fault %s',
+    async fault => {
+      const {office, refund} = await refundTicket(psp);
+      office.merchant.configure({fault});
+
+      await office.reconcileRefunds();
+
+      expect((await office.getRefund(refund.id)).status).toBe('processed');
+    },
+  );
+
+  test('keeps the refund processed when its pspRef is not found', async () => {
+    const {office, refund} = await refundTicket(psp);
+    await server.query(
+      `UPDATE refund_parts SET psp_ref = psp_ref || '0' WHERE refund_id = $1`,
+      [refund.id],
+    );
+
+    await office.reconcileRefunds();
+
+    expect((await office.getRefund(refund.id)).status).toBe('processed');
+  });
+});
+
 describe('a failure after success', () => {
   test('leaves the ticket refunded', async () => {
     const {office, order} = await refundTicket();
