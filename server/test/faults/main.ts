@@ -13,14 +13,21 @@ import {createVenue} from './venue.ts';
 
 const DEFAULT_OPTIONS = {seed: 1, operations: 10_000, faults: 105, minutes: 30};
 
+function readArguments() {
+  const names = Object.keys(DEFAULT_OPTIONS);
+  try {
+    return parseArgs({
+      options: Object.fromEntries(names.map(name => [name, {type: 'string'}])),
+    }).values;
+  } catch (error) {
+    const usage = names.map(name => `[--${name} N]`).join(' ');
+    throw new StartupError(`${error.message}\nUsage: test:faults -- ${usage}`);
+  }
+}
+
 function parseOptions() {
-  const {values} = parseArgs({
-    options: Object.fromEntries(
-      Object.keys(DEFAULT_OPTIONS).map(name => [name, {type: 'string'}]),
-    ),
-  });
   const options = {...DEFAULT_OPTIONS};
-  for (const [name, text] of Object.entries(values)) {
+  for (const [name, text] of Object.entries(readArguments())) {
     options[name] = Number(text.replace(/[,_]/g, ''));
     if (!Number.isInteger(options[name]) || options[name] < 1) {
       throw new StartupError(`--${name} must be a positive integer: ${text}.`);
