@@ -214,6 +214,24 @@ describe('a succeeded refund', () => {
     expect((await office.getRefund(refund.id)).status).toBe('failed');
   });
 
+  test.each([
+    {ageDays: 38, expectedDelayHours: [120]},
+    {ageDays: 66, expectedDelayHours: []},
+  ])(
+    'that is $ageDays days old during an outage has rechecks in $expectedDelayHours hours',
+    async ({ageDays, expectedDelayHours}) => {
+      const {office, refund} = await refundTicket();
+      await setRefundAge(refund.id, ageDays);
+      office.merchant.configure({fault: 'outage'});
+
+      await office.reconcileRefunds();
+
+      expect(await listJobDelayHours('reconcile_refund')).toEqual(
+        expectedDelayHours,
+      );
+    },
+  );
+
   test('is still followed after an outage', async () => {
     const {office, refund} = await refundTicket();
     office.merchant.configure({fault: 'outage'});

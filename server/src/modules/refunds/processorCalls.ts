@@ -40,6 +40,9 @@ const MAX_INTERVAL_SECONDS = 60 * 60;
  */
 const RESEND_DELAY_SECONDS = 30;
 
+/** How long after its window a part's last recheck is repeated while the processor gives no answer. */
+const UNANSWERED_EXTENSION_SECONDS = 30 * DAY_SECONDS;
+
 /** Commits the processor's answer together with all its effects. Repeating it changes nothing. */
 async function recordRefundOutcome(
   {pool}: Context,
@@ -65,11 +68,11 @@ async function recordRefundOutcome(
   });
 }
 
-/** No transaction is open during the call. Without an answer, the part is unchanged. */
+/** No transaction is open during the call. Without an answer, returns false and leaves the part unchanged. */
 async function synchronizePart(
   context: Context,
   part: CardPart,
-): Promise<void> {
+): Promise<boolean> {
   const {pool, processors, logger} = context;
   const processor = await processors.getProcessor(pool, part.pspAccountRef);
   const {requestId, paymentPspRef, amountCents, currency, isFullRefund} = part;
@@ -84,11 +87,13 @@ async function synchronizePart(
           isFullRefund,
         });
     await recordRefundOutcome(context, part, outcome);
+    return true;
   } catch (error) {
     if (!(error instanceof ProcessorError)) {
       throw error;
     }
     logger.warn({err: error, refundId: part.refundId}, 'processor call failed');
+    return false;
   }
 }
 
@@ -133,9 +138,14 @@ async function recheckSucceededParts(
   const parts = (await listSucceededCardParts(context.pool, refundId)).filter(
     ({psp}) => REFUND_FAILURE_WINDOW_SECONDS[psp] > 0,
   );
-  await Promise.all(parts.map(part => synchronizePart(context, part)));
+  const hasAnswer = await Promise.all(
+    parts.map(part => synchronizePart(context, part)),
+  );
   return parts.filter(
-    part => part.secondsSinceSuccess < REFUND_FAILURE_WINDOW_SECONDS[part.psp],
+    ({psp, secondsSinceSuccess}, index) =>
+      secondsSinceSuccess <
+      REFUND_FAILURE_WINDOW_SECONDS[psp] +
+        (hasAnswer[index] ? 0 : UNANSWERED_EXTENSION_SECONDS),
   );
 }
 
