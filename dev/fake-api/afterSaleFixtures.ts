@@ -88,6 +88,7 @@ export const requestedRefund: Refund = {
   needsDecision: true,
   amountCents: 12000,
   failedCents: 0,
+  laterRefundsCents: 0,
   destination: 'card',
   reason: 'Bought the wrong day',
   tickets: paidOrder.tickets,

@@ -113,3 +113,16 @@ test('refund outcomes', async ({app, server, saveScreenshot}) => {
   await expect(app.getText('Refund on its way')).toBeVisible();
   await saveScreenshot('refund-pending');
 });
+
+test('retry after a later refund', async ({app, server, saveScreenshot}) => {
+  const sale = await createSale(server, {roles: ['box_office', 'supervisor']});
+  await sale.setNextRefundOutcome('fail');
+  await sale.createRefund({amountCents: 2000});
+  await sale.createRefund({amountCents: 2000, destination: 'voucher'});
+  await app.openEvent(sale.scenario, 'supervisor');
+  await app.getButton('Approvals, 1 waiting').click();
+  await expect(app.getText('in other refunds since')).toBeVisible();
+  await saveScreenshot('approvals-later-refund');
+  await app.getButton('Retry card').click();
+  await saveScreenshot('approvals-later-refund-confirm');
+});

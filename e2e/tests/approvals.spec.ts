@@ -107,3 +107,34 @@ for (const [buttonName, destination] of [
     ]);
   });
 }
+
+test.describe('a failed refund with a later refund by amount', () => {
+  let sale: Sale;
+
+  test.beforeEach(async ({app, server}) => {
+    sale = await createSale(server, {roles: ['box_office', 'supervisor']});
+    await sale.setNextRefundOutcome('fail');
+    await sale.createRefund({amountCents: 2000});
+    await sale.createRefund({amountCents: 2000, destination: 'voucher'});
+    await openApprovals(app, sale);
+    await app.getButton('Retry card, $20.00').click();
+  });
+
+  test('asks before a retry', async ({app}) => {
+    await expect(app.getText('Pay $20.00 as well?')).toBeVisible();
+    expect(await sale.listRefunds()).toMatchObject([
+      {status: 'failed'},
+      {status: 'processed'},
+    ]);
+  });
+
+  test('is paid after the confirmation', async ({app}) => {
+    await app.getButton('Pay $20.00').click();
+
+    await expect(app.getText('Approved by')).toBeVisible();
+    expect(await sale.listRefunds()).toMatchObject([
+      {status: 'processed'},
+      {status: 'processed'},
+    ]);
+  });
+});

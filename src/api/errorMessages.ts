@@ -38,6 +38,8 @@ const MESSAGES: Record<ProblemCode, string | ((problem: Problem) => string)> = {
   reader_busy: 'This reader is taking another payment. Wait or choose another.',
   exchange_pending:
     'An exchange on this order isn’t paid yet. Finish or cancel it first.',
+  later_refunds_unconfirmed:
+    'This order has just had another refund. Check it before you pay this one.',
   nothing_to_refund: 'Nothing is left to refund on this order.',
   refund_already_decided:
     'Another approver got there first. Your decision wasn’t applied.',

@@ -672,6 +672,7 @@ export type ProblemCode =
   | 'import_locked'
   | 'import_not_valid'
   | 'insufficient_stock'
+  | 'later_refunds_unconfirmed'
   | 'nothing_to_refund'
   | 'ticket_type_unavailable'
   | 'total_changed'
@@ -1127,6 +1128,8 @@ export type Refund = {
   amountCents: number;
   /** What a retry would return. */
   failedCents: number;
+  /** For a failed refund, the order's later refunds by amount, which may have replaced it. A retry must confirm this total. */
+  laterRefundsCents: number;
   destination: RefundDestination;
   reason: string;
   tickets: RefundTicket[];
@@ -1177,6 +1180,7 @@ export type DenialRequest = {
 };
 export type RefundRetryRequest = {
   destination: RefundDestination;
+  confirmedLaterRefundsCents?: number;
 };
 export type ExchangeSettlement =
   'collected' | 'credited_card' | 'credited_voucher' | 'none';

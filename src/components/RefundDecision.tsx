@@ -2,14 +2,16 @@ import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {getProblem} from '../api/apiError';
 import {getErrorMessage} from '../api/errorMessages';
-import type {Refund} from '../api/generatedApi';
+import type {Refund, RefundDestination} from '../api/generatedApi';
 import {denialNoteSchema} from '../features/refunds/refundForm';
+import {describeLaterRefunds} from '../features/refunds/refundLabels';
 import {getStatusAmountCents} from '../features/refunds/refundPhase';
 import {useFormatMoney} from '../hooks/useFormatMoney';
 import {useIsOffline} from '../hooks/useIsOffline';
 import {useRefundDecision, type Decision} from '../hooks/useRefundDecision';
 import {spacing} from '../styles';
 import {Button} from './Button';
+import {ConfirmDialog} from './ConfirmDialog';
 import {ErrorNotice} from './ErrorNotice';
 import {Notice} from './Notice';
 import {PromptDialog} from './PromptDialog';
@@ -27,10 +29,18 @@ export function RefundDecision({refund, isCompact}: Props) {
   const buttonWidth = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
   const isOffline = useIsOffline();
   const {sendDecision, pendingType, error} = useRefundDecision(refund.id);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [dialogType, setDialogType] = useState<'deny' | RefundDestination>();
+  const {laterRefundsCents} = refund;
   const hasFailed = refund.status === 'failed';
   const amount = formatMoney(getStatusAmountCents(refund));
   const denialLabel = hasFailed ? 'Dismiss' : 'Deny';
+
+  function startDecision(type: Decision['type']) {
+    if (type === 'approve' || (type !== 'deny' && laterRefundsCents === 0)) {
+      return sendDecision({type});
+    }
+    setDialogType(type);
+  }
 
   function getButtonProps(label: string, type: Decision['type']) {
     return {
@@ -39,15 +49,19 @@ export function RefundDecision({refund, isCompact}: Props) {
       isCompact,
       isLoading: pendingType === type,
       isDisabled: isOffline || pendingType !== undefined,
-      onPress: () =>
-        type === 'deny' ? setIsDialogOpen(true) : sendDecision({type}),
+      onPress: () => startDecision(type),
       style: [styles.button, {flexBasis: buttonWidth}],
     };
   }
 
   async function denyRefund(note: string) {
     const isSaved = await sendDecision({type: 'deny', note});
-    setIsDialogOpen(!isSaved);
+    setDialogType(isSaved ? undefined : 'deny');
+  }
+
+  async function confirmRetry(type: RefundDestination) {
+    await sendDecision({type, confirmedLaterRefundsCents: laterRefundsCents});
+    setDialogType(undefined);
   }
 
   if (!refund.needsDecision) {
@@ -59,7 +73,7 @@ export function RefundDecision({refund, isCompact}: Props) {
   }
   return (
     <>
-      {!isDialogOpen && <ErrorNotice error={error} />}
+      {!dialogType && <ErrorNotice error={error} />}
       {hasFailed ? (
         <View style={styles.buttons}>
           <Button
@@ -83,7 +97,7 @@ export function RefundDecision({refund, isCompact}: Props) {
           <Button {...getButtonProps('Approve', 'approve')} />
         </View>
       )}
-      {isDialogOpen && (
+      {dialogType === 'deny' && (
         <PromptDialog
           title={`${denialLabel} ${amount} refund?`}
           message="The customer won’t get this money back. Your note goes on the order."
@@ -95,7 +109,19 @@ export function RefundDecision({refund, isCompact}: Props) {
           isConfirmDisabled={isOffline}
           error={error}
           onSubmit={denyRefund}
-          onCancel={() => setIsDialogOpen(false)}
+          onCancel={() => setDialogType(undefined)}
+        />
+      )}
+      {dialogType && dialogType !== 'deny' && (
+        <ConfirmDialog
+          title={`Pay ${amount} as well?`}
+          message={`${describeLaterRefunds(refund, formatMoney)} Go on only if the customer is still owed this ${amount}.`}
+          confirmLabel={`Pay ${amount}`}
+          isDestructive
+          isLoading={pendingType === dialogType}
+          isConfirmDisabled={isOffline}
+          onConfirm={() => confirmRetry(dialogType)}
+          onCancel={() => setDialogType(undefined)}
         />
       )}
     </>

@@ -9,7 +9,9 @@ import {useIdempotentRequest} from './useIdempotentRequest';
 
 /** A destination as the type retries a failed refund there. */
 export type Decision =
-  {type: 'approve' | RefundDestination} | {type: 'deny'; note: string};
+  | {type: 'approve'}
+  | {type: 'deny'; note: string}
+  | {type: RefundDestination; confirmedLaterRefundsCents?: number};
 
 export function useRefundDecision(refundId: string) {
   const [approveRefund] = useApproveRefundMutation();
@@ -31,7 +33,10 @@ export function useRefundDecision(refundId: string) {
       default:
         return retryRefund({
           ...target,
-          refundRetryRequest: {destination: decision.type},
+          refundRetryRequest: {
+            destination: decision.type,
+            confirmedLaterRefundsCents: decision.confirmedLaterRefundsCents,
+          },
         });
     }
   }

@@ -15,6 +15,7 @@ export const PROBLEM_STATUSES = {
   import_locked: 409,
   import_not_valid: 409,
   insufficient_stock: 409,
+  later_refunds_unconfirmed: 409,
   nothing_to_refund: 409,
   ticket_type_unavailable: 409,
   total_changed: 409,

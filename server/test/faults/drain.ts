@@ -66,6 +66,10 @@ export async function retryLateChargeRefunds(pool, supervisor) {
     `SELECT id FROM refunds WHERE kind = 'late_charge' AND needs_decision`,
   );
   for (const {id} of rows) {
-    await supervisor.post(`/refunds/${id}/retry`, {destination: 'card'});
+    const {laterRefundsCents} = await supervisor.get(`/refunds/${id}`);
+    await supervisor.post(`/refunds/${id}/retry`, {
+      destination: 'card',
+      confirmedLaterRefundsCents: laterRefundsCents,
+    });
   }
 }

@@ -124,16 +124,17 @@ async function exchangeTicket(device) {
   return collectPayment(device, {orderId, exchangeId: id}, firstMethod);
 }
 
-function chooseDecision(device, {kind, status}) {
+function chooseDecision(device, {kind, status, laterRefundsCents}) {
+  const confirmation = {confirmedLaterRefundsCents: laterRefundsCents};
   if (kind === 'late_charge') {
-    return ['retry', {destination: 'card'}];
+    return ['retry', {destination: 'card', ...confirmation}];
   }
   if (device.decide(0.2)) {
     return ['deny', {note: 'No receipt'}];
   }
   return status === 'requested'
     ? ['approve']
-    : ['retry', {destination: pickDestination(device)}];
+    : ['retry', {destination: pickDestination(device), ...confirmation}];
 }
 
 async function decideRefund(device) {

@@ -183,8 +183,12 @@ export function createOperations(server, office, {operator, ticketTypeIds}) {
       office.postDecision(id, 'deny', {note: 'No receipt'}),
     ),
     retryRefund: withRefund('failed', ({id}, step) =>
-      sendWithFaults(step, () =>
-        office.postDecision(id, 'retry', {destination: step.destination}),
+      sendWithFaults(step, async () =>
+        office.postDecision(id, 'retry', {
+          destination: step.destination,
+          confirmedLaterRefundsCents: (await office.getRefund(id))
+            .laterRefundsCents,
+        }),
       ),
     ),
     dismissRefund: withRefund('failed', ({id}) =>

@@ -43,6 +43,13 @@ export function describeRefundFailure({parts}: Refund): string {
   return failedPart?.failureMessage ?? 'The processor refused the refund.';
 }
 
+export function describeLaterRefunds(
+  {laterRefundsCents}: Refund,
+  formatMoney: (cents: number) => string,
+): string {
+  return `This order has had ${formatMoney(laterRefundsCents)} in other refunds since.`;
+}
+
 /** The warning for a refund of checked-in tickets; undefined when none was used. */
 export function describeUsedTickets(
   tickets: readonly RefundTicket[],

@@ -120,7 +120,7 @@ export const approvalRoutes: Routes = async (app, {context}) => {
     },
     async request => {
       const {body, params} = request;
-      await retryRefund(context, getDecision(request), body.destination);
+      await retryRefund(context, getDecision(request), body);
       return getRefund(pool, params.refundId);
     },
   );

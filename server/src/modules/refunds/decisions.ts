@@ -14,7 +14,12 @@ import {cancelRefundParts, insertRefundParts} from './partQueries.ts';
 import {sendRefund} from './processorCalls.ts';
 import {markRefundApproved, markRefundDenied} from './queries.ts';
 import {auditRefund, lockRefund, type LockedRefund} from './refundProgress.ts';
-import type {RefundDestination, RefundShare, RefundStatus} from './schemas.ts';
+import type {
+  Refund,
+  RefundRetryRequest,
+  RefundShare,
+  RefundStatus,
+} from './schemas.ts';
 import {deriveDestination, startRefund} from './startRefund.ts';
 
 export interface Decision {
@@ -96,16 +101,31 @@ async function getCardsForRetry({
   return balance.cards;
 }
 
+/** A refund by amount names no ticket, so only the approver can tell whether it replaced this one. */
+function assertLaterRefundsConfirmed(
+  {laterRefundsCents}: Refund,
+  confirmedCents: number,
+): void {
+  if (laterRefundsCents > confirmedCents) {
+    throw new ProblemError(
+      'later_refunds_unconfirmed',
+      `confirmedLaterRefundsCents is ${confirmedCents}, but later refunds total ${laterRefundsCents}.`,
+      {field: 'confirmedLaterRefundsCents'},
+    );
+  }
+}
+
 /** Replaces the failed parts with new ones, to the card again or to a voucher. */
 export function retryRefund(
   context: Context,
   decision: Decision,
-  destination: RefundDestination,
+  {destination, confirmedLaterRefundsCents = 0}: RefundRetryRequest,
 ): Promise<void> {
   const {actor, refundId} = decision;
   return decideRefund(context, decision, ['failed'], async locked => {
     const {transaction, order, refund} = locked;
     const cards = await getCardsForRetry(locked);
+    assertLaterRefundsConfirmed(refund, confirmedLaterRefundsCents);
     const shares = splitAmount(refund.failedCents, destination, cards);
     const paidParts = refund.parts.filter(({status}) => status === 'succeeded');
 

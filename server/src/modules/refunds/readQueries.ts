@@ -23,6 +23,14 @@ const SELECT_REFUNDS = `
       SELECT coalesce(sum(amount_cents), 0) FROM refund_parts
       WHERE refund_id = refunds.id AND status = 'failed'
     ) AS failed_cents,
+    (
+      SELECT coalesce(sum(part.amount_cents), 0)
+      FROM refunds AS later JOIN refund_parts AS part ON refund_id = later.id
+      WHERE refunds.status = 'failed' AND later.order_id = refunds.order_id
+        AND later.sequence_number > refunds.sequence_number
+        AND later.kind = 'refund' AND later.ticket_ids = '{}'
+        AND part.status IN ('queued', 'pending', 'succeeded')
+    ) AS later_refunds_cents,
     ARRAY(
       SELECT json_build_object(
         'id', tickets.id, 'ticketTypeName', name, 'holderName', holder_name,

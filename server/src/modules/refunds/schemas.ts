@@ -58,9 +58,13 @@ export type RefundRequest = Static<typeof RefundRequestSchema>;
 export const DenialRequestSchema = Input({note: Text(1, 500)}, 'DenialRequest');
 
 export const RefundRetryRequestSchema = Input(
-  {destination: RefundDestinationSchema},
+  {
+    destination: RefundDestinationSchema,
+    confirmedLaterRefundsCents: Type.Optional(Cents),
+  },
   'RefundRetryRequest',
 );
+export type RefundRetryRequest = Static<typeof RefundRetryRequestSchema>;
 
 export const RefundListQuerySchema = Type.Object({
   status: Type.Optional(RefundStatusSchema),
@@ -135,6 +139,10 @@ export const RefundSchema = Type.Object(
     }),
     amountCents: Type.Integer(),
     failedCents: Type.Integer({description: 'What a retry would return.'}),
+    laterRefundsCents: Type.Integer({
+      description:
+        "For a failed refund, the order's later refunds by amount, which may have replaced it. A retry must confirm this total.",
+    }),
     destination: RefundDestinationSchema,
     reason: Type.String(),
     tickets: Type.Array(RefundTicketSchema),

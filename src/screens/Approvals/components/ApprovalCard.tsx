@@ -10,6 +10,7 @@ import {Touchable} from '../../../components/Touchable';
 import {
   describeDecision,
   describeDestination,
+  describeLaterRefunds,
   describeRefundFailure,
   describeRefundSubject,
   describeUsedTickets,
@@ -71,6 +72,12 @@ export function ApprovalCard({refund: listedRefund, isListed}: ApprovalRow) {
       )}
       {refund.status === 'failed' && (
         <Notice tone="danger" message={describeRefundFailure(refund)} />
+      )}
+      {refund.needsDecision && refund.laterRefundsCents > 0 && (
+        <Notice
+          tone="warning"
+          message={`${describeLaterRefunds(refund, formatMoney)} If that covered this one, dismiss it.`}
+        />
       )}
       <RefundDecision refund={refund} isCompact />
       {!refund.needsDecision && (
