@@ -1128,7 +1128,7 @@ export type Refund = {
   amountCents: number;
   /** What a retry would return. */
   failedCents: number;
-  /** For a failed refund, the order's later refunds by amount, which may have replaced it. A retry must confirm this total. */
+  /** For a failed refund, the order's later refunds and retries that may have replaced it. A retry must confirm this total. */
   laterRefundsCents: number;
   destination: RefundDestination;
   reason: string;

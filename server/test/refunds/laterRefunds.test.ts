@@ -47,12 +47,36 @@ describe('a failed refund with a later refund by amount', () => {
   });
 });
 
+test('a failed refund by amount needs confirmation once an earlier refund is retried', async () => {
+  const {office, order, postRetry} = await createFailedRefund();
+  office.merchant.configureNext({refundOutcome: 'fail'});
+  const {id} = await office.refundOrder(order.id, {amountCents: 5000});
+  await postRetry();
+
+  const {body} = await office.postDecision(id, 'retry', {destination: 'card'});
+
+  expect(body.code).toBe('later_refunds_unconfirmed');
+});
+
 describe('a retry needs no confirmation of', () => {
   test("another ticket's refund", async () => {
     const {office, order, postRetry} = await createFailedRefund();
     await office.refundOrder(order.id, {ticketIds: [order.tickets[1].id]});
 
     expect((await postRetry()).body.status).toBe('processed');
+  });
+
+  test('a refund that was paid earlier', async () => {
+    const {office, order} = await createSale({}, {quantity: 3});
+    await office.refundOrder(order.id, {amountCents: 3000});
+    office.merchant.configureNext({refundOutcome: 'fail'});
+    const {id} = await office.refundOrder(order.id, {amountCents: 3000});
+
+    const {body} = await office.postDecision(id, 'retry', {
+      destination: 'card',
+    });
+
+    expect(body.status).toBe('processed');
   });
 
   test('a later refund that failed', async () => {

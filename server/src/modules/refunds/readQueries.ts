@@ -25,11 +25,16 @@ const SELECT_REFUNDS = `
     ) AS failed_cents,
     (
       SELECT coalesce(sum(part.amount_cents), 0)
-      FROM refunds AS later JOIN refund_parts AS part ON refund_id = later.id
-      WHERE refunds.status = 'failed' AND later.order_id = refunds.order_id
-        AND later.sequence_number > refunds.sequence_number
-        AND later.kind = 'refund' AND later.ticket_ids = '{}'
-        AND part.status IN ('queued', 'pending', 'succeeded')
+      FROM refunds AS other JOIN refund_parts AS part ON refund_id = other.id
+      WHERE refunds.status = 'failed' AND other.order_id = refunds.order_id
+        AND other.id <> refunds.id AND part.status IN ('queued', 'pending', 'succeeded')
+        -- A later part belongs to a newer refund, or to the retry of an older one.
+        AND part.id > (SELECT min(id) FROM refund_parts WHERE refund_id = refunds.id)
+        -- The newer of two refunds can replace the older only if it is by amount.
+        AND CASE WHEN other.sequence_number > refunds.sequence_number
+          THEN other.kind = 'refund' AND other.ticket_ids = '{}'
+          ELSE refunds.kind = 'refund' AND refunds.ticket_ids = '{}'
+        END
     ) AS later_refunds_cents,
     ARRAY(
       SELECT json_build_object(

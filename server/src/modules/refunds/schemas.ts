@@ -141,7 +141,7 @@ export const RefundSchema = Type.Object(
     failedCents: Type.Integer({description: 'What a retry would return.'}),
     laterRefundsCents: Type.Integer({
       description:
-        "For a failed refund, the order's later refunds by amount, which may have replaced it. A retry must confirm this total.",
+        "For a failed refund, the order's later refunds and retries that may have replaced it. A retry must confirm this total.",
     }),
     destination: RefundDestinationSchema,
     reason: Type.String(),
