@@ -1,11 +1,24 @@
 import type {AppDriver} from '../support/AppDriver.ts';
-import {createSale, openRefundForm, type Sale} from '../support/afterSale.ts';
+import {
+  createSale,
+  openOrder,
+  openRefundForm,
+  type Sale,
+} from '../support/afterSale.ts';
 import {expect, test} from '../support/fixtures.ts';
+import type {ServerClient} from '../support/ServerClient.ts';
 
 const APPROVAL_SALE = {
   roles: ['box_office', 'supervisor', 'operations'],
   events: [{refundNeedsApproval: true}],
 };
+
+async function createSaleWithFailedRefund(server: ServerClient) {
+  const sale = await createSale(server, {roles: ['box_office', 'supervisor']});
+  await sale.setNextRefundOutcome('fail');
+  await sale.createRefund({amountCents: 2000});
+  return sale;
+}
 
 async function openApprovals(app: AppDriver, sale: Sale) {
   await app.openEvent(sale.scenario, 'supervisor');
@@ -112,9 +125,7 @@ test.describe('a failed refund with a later refund by amount', () => {
   let sale: Sale;
 
   test.beforeEach(async ({app, server}) => {
-    sale = await createSale(server, {roles: ['box_office', 'supervisor']});
-    await sale.setNextRefundOutcome('fail');
-    await sale.createRefund({amountCents: 2000});
+    sale = await createSaleWithFailedRefund(server);
     await sale.createRefund({amountCents: 2000, destination: 'voucher'});
     await openApprovals(app, sale);
     await app.getButton('Retry card, $20.00').click();
@@ -137,4 +148,33 @@ test.describe('a failed refund with a later refund by amount', () => {
       {status: 'processed'},
     ]);
   });
+});
+
+test('the status screen of a failed refund warns of a later refund', async ({
+  app,
+  server,
+}) => {
+  const sale = await createSaleWithFailedRefund(server);
+  await sale.createRefund({amountCents: 1000});
+  await openOrder(app, sale, 'supervisor');
+
+  await app.getButton('Failed').click();
+
+  await expect(app.getText('$10.00 in other refunds since')).toBeVisible();
+});
+
+test('the Dismiss dialog omits the error of a refused retry', async ({
+  app,
+  server,
+}) => {
+  const sale = await createSaleWithFailedRefund(server);
+  await openApprovals(app, sale);
+  await app.failRequests('/refunds/*/retry', 409, 'later_refunds_unconfirmed');
+  await app.getButton('Retry card').click();
+  await expect(app.getText('just had another refund')).toBeVisible();
+
+  await app.getButton('Dismiss').click();
+
+  await expect(app.getField('Note')).toBeVisible();
+  await expect(app.getText('just had another refund')).toBeHidden();
 });

@@ -28,7 +28,9 @@ export function RefundDecision({refund, isCompact}: Props) {
   const formatMoney = useFormatMoney();
   const buttonWidth = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
   const isOffline = useIsOffline();
-  const {sendDecision, pendingType, error} = useRefundDecision(refund.id);
+  const {sendDecision, pendingType, error, clearError} = useRefundDecision(
+    refund.id,
+  );
   const [dialogType, setDialogType] = useState<'deny' | RefundDestination>();
   const {laterRefundsCents} = refund;
   const hasFailed = refund.status === 'failed';
@@ -39,6 +41,7 @@ export function RefundDecision({refund, isCompact}: Props) {
     if (type === 'approve' || (type !== 'deny' && laterRefundsCents === 0)) {
       return sendDecision({type});
     }
+    clearError();
     setDialogType(type);
   }
 
@@ -100,7 +103,7 @@ export function RefundDecision({refund, isCompact}: Props) {
       {dialogType === 'deny' && (
         <PromptDialog
           title={`${denialLabel} ${amount} refund?`}
-          message="The customer won’t get this money back. Your note goes on the order."
+          message="This refund won’t be paid. Your note goes on the order."
           confirmLabel={`${denialLabel} refund`}
           isDestructive
           field={{label: 'Note'}}

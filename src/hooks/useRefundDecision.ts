@@ -51,5 +51,5 @@ export function useRefundDecision(refundId: string) {
     return !error;
   }
 
-  return {...state, sendDecision};
+  return {...state, sendDecision, clearError: () => setState({})};
 }

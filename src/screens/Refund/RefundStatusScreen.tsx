@@ -4,6 +4,7 @@ import {ActionBar} from '../../components/ActionBar';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import type {IconName} from '../../components/Icon';
+import {LaterRefundsNotice} from '../../components/LaterRefundsNotice';
 import {QueryScreen} from '../../components/QueryScreen';
 import {RefundDecision} from '../../components/RefundDecision';
 import {RefundParts} from '../../components/RefundParts';
@@ -133,6 +134,7 @@ export function RefundStatusScreen({
           isPulsing={phase === 'requested' || phase === 'sending'}
           isCompact>
           <View style={styles.details}>
+            {canApprove && <LaterRefundsNotice refund={refund} />}
             <VoucherCodeCard refund={refund} />
             <RefundParts refund={refund} />
             <Card style={styles.request}>

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {LaterRefundsNotice} from '../../../components/LaterRefundsNotice';
 import {Notice} from '../../../components/Notice';
 import {RefundDecision} from '../../../components/RefundDecision';
 import {Text} from '../../../components/Text';
@@ -10,7 +11,6 @@ import {Touchable} from '../../../components/Touchable';
 import {
   describeDecision,
   describeDestination,
-  describeLaterRefunds,
   describeRefundFailure,
   describeRefundSubject,
   describeUsedTickets,
@@ -73,12 +73,7 @@ export function ApprovalCard({refund: listedRefund, isListed}: ApprovalRow) {
       {refund.status === 'failed' && (
         <Notice tone="danger" message={describeRefundFailure(refund)} />
       )}
-      {refund.needsDecision && refund.laterRefundsCents > 0 && (
-        <Notice
-          tone="warning"
-          message={`${describeLaterRefunds(refund, formatMoney)} If that covered this one, dismiss it.`}
-        />
-      )}
+      <LaterRefundsNotice refund={refund} />
       <RefundDecision refund={refund} isCompact />
       {!refund.needsDecision && (
         <Notice
