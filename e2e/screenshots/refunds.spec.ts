@@ -121,7 +121,7 @@ test('retry after a later refund', async ({app, server, saveScreenshot}) => {
   await sale.createRefund({amountCents: 2000, destination: 'voucher'});
   await app.openEvent(sale.scenario, 'supervisor');
   await app.getButton('Approvals, 1 waiting').click();
-  await expect(app.getText('in other refunds since')).toBeVisible();
+  await expect(app.getText('in other refunds or requests since')).toBeVisible();
   await saveScreenshot('approvals-later-refund');
   await app.getButton('Retry card').click();
   await saveScreenshot('approvals-later-refund-confirm');

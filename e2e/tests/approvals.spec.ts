@@ -160,7 +160,9 @@ test('the status screen of a failed refund warns of a later refund', async ({
 
   await app.getButton('Failed').click();
 
-  await expect(app.getText('$10.00 in other refunds since')).toBeVisible();
+  await expect(
+    app.getText('$10.00 in other refunds or requests since'),
+  ).toBeVisible();
 });
 
 test('the Dismiss dialog omits the error of a refused retry', async ({

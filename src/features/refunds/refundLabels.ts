@@ -47,7 +47,7 @@ export function describeLaterRefunds(
   {laterRefundsCents}: Refund,
   formatMoney: (cents: number) => string,
 ): string {
-  return `This order has had ${formatMoney(laterRefundsCents)} in other refunds since.`;
+  return `This order has had ${formatMoney(laterRefundsCents)} in other refunds or requests since.`;
 }
 
 /** The warning for a refund of checked-in tickets; undefined when none was used. */
